@@ -1,0 +1,21 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// UTC hides date errors, so tests run in a time zone with daylight saving time.
+process.env.TZ = process.env.TEST_TIME_ZONE ?? 'Europe/London';
+
+const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;
+const UNTRANSPILED_PACKAGES = ['@shopify/flash-list', '@gorhom'];
+
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/setup.ts'],
+  transformIgnorePatterns: [
+    expoIgnorePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),
+    ...otherIgnorePatterns,
+  ],
+  modulePathIgnorePatterns: ['/dist/_expo/'],
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};
