@@ -1,0 +1,1 @@
+export const inspectionDetail = {} as const;

@@ -1,0 +1,17 @@
+export const propertyForm = {
+  addTitle: 'Add property',
+  editTitle: 'Edit property',
+  name: 'Property name',
+  namePlaceholder: 'What you call it',
+  addressLine1: 'Address line 1',
+  addressLine2: 'Address line 2',
+  city: 'Town or city',
+  city_US: 'City and state',
+  postcode: 'Postcode',
+  postcode_US: 'ZIP code',
+  region: 'Region',
+  regionHint: 'Picks the checklists for new inspections.',
+  requiredTypes: 'Records it needs',
+  requiredTypesHint: 'Certday warns you when one of these is missing.',
+  saved: 'Property saved',
+} as const;
