@@ -1,0 +1,48 @@
+import type { ComponentType } from 'react';
+
+export interface SharedFile {
+  uri: string;
+  /** The file's name, which is also the last segment of `uri`. */
+  name: string;
+  mimeType: string;
+}
+
+export interface PrintJob {
+  /** Self-contained: the print view cannot load local files. Sets no `@page` margin of its own. */
+  html: string;
+  /** In points. */
+  pageWidth: number;
+  pageHeight: number;
+  pageMargin: number;
+}
+
+export interface PdfPrinter {
+  /** Returns the URI of a PDF in the cache directory. Rejects with `printFailed`. */
+  printToFile(job: PrintJob): Promise<string>;
+}
+
+export interface DocumentViewProps {
+  file: SharedFile;
+  onError: () => void;
+}
+
+/** iOS shows a PDF inside the app. Android hands it to another app. */
+export type FileViewer =
+  | { kind: 'inline'; DocumentView: ComponentType<DocumentViewProps> }
+  | {
+      kind: 'external';
+      /** Returns false when no installed app opens the type. */
+      openFile: (file: SharedFile) => Promise<boolean>;
+    };
+
+export interface PickedDocument {
+  /** A copy in the cache directory. The caller moves or deletes it. */
+  uri: string;
+  name: string;
+  byteCount: number;
+}
+
+export interface DocumentPicker {
+  /** Returns null on cancel. An empty `mimeTypes` allows every type. */
+  pickDocument(mimeTypes: readonly string[]): Promise<PickedDocument | null>;
+}

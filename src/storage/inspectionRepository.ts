@@ -1,0 +1,102 @@
+import { and, eq, getTableColumns, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
+
+import type { Db } from './database';
+import { checklistItems, inspections } from './schema';
+import type { ItemResult } from '../domain/checklistItem';
+import { createTimestamp } from '../domain/dates';
+import { AppError } from '../domain/errors';
+import type { Inspection } from '../domain/inspection';
+import type { InspectionSummary } from '../domain/portfolio';
+
+const { signature, editedAfterSigningAt, notes, reminderIds, ...summaryColumns } =
+  getTableColumns(inspections);
+
+function countItemsWithResult(result: ItemResult | null): SQL<number> {
+  const condition =
+    result === null ? isNull(checklistItems.result) : eq(checklistItems.result, result);
+  return sql<number>`count(${checklistItems.inspectionId}) filter (where ${condition})`;
+}
+
+export async function listInspectionSummaries(db: Db): Promise<InspectionSummary[]> {
+  return db
+    .select({
+      ...summaryColumns,
+      resultCounts: {
+        pass: countItemsWithResult('pass'),
+        fail: countItemsWithResult('fail'),
+        na: countItemsWithResult('na'),
+        unanswered: countItemsWithResult(null),
+      },
+    })
+    .from(inspections)
+    .leftJoin(checklistItems, eq(checklistItems.inspectionId, inspections.id))
+    .groupBy(inspections.id);
+}
+
+export async function findInspection(db: Db, id: string): Promise<Inspection | null> {
+  const [inspection] = await db.select().from(inspections).where(eq(inspections.id, id));
+  return inspection ?? null;
+}
+
+export async function getInspection(db: Db, id: string): Promise<Inspection> {
+  const inspection = await findInspection(db, id);
+  if (!inspection) throw new AppError('recordNotFound', `Inspection not found: id=${id}`);
+  return inspection;
+}
+
+/** Returns the id of the record that renews this one, complete or not. */
+export async function findSuccessorId(db: Db, id: string): Promise<string | null> {
+  const [successor] = await db
+    .select({ id: inspections.id })
+    .from(inspections)
+    .where(eq(inspections.supersedesInspectionId, id));
+  return successor?.id ?? null;
+}
+
+export async function insertInspection(db: Db, inspection: Inspection): Promise<void> {
+  await db.insert(inspections).values(inspection);
+}
+
+export async function updateInspection(
+  db: Db,
+  id: string,
+  changes: Partial<Omit<Inspection, 'id' | 'createdAt' | 'updatedAt'>>,
+): Promise<void> {
+  await db
+    .update(inspections)
+    .set({ ...changes, updatedAt: createTimestamp() })
+    .where(eq(inspections.id, id));
+}
+
+/**
+ * Call in the transaction of every change to what the inspector signs: items, photos and details.
+ * Rejects unless the inspection is a draft.
+ */
+export async function markContentEdited(db: Db, id: string): Promise<void> {
+  const now = createTimestamp();
+  const updatedRows = await db
+    .update(inspections)
+    .set({
+      updatedAt: now,
+      editedAfterSigningAt: sql`case when ${isNotNull(inspections.signature)} then ${now} end`,
+    })
+    .where(and(eq(inspections.id, id), eq(inspections.state, 'draft')))
+    .returning({ id: inspections.id });
+  if (updatedRows.length === 0) {
+    const { state } = await getInspection(db, id);
+    throw new AppError('inspectionReadOnly', `Inspection is read-only: id=${id}, state=${state}`);
+  }
+}
+
+export async function deleteInspectionRow(db: Db, id: string): Promise<void> {
+  await db.delete(inspections).where(eq(inspections.id, id));
+}
+
+/** Leaves `updatedAt` alone: scheduling is not a change by the user. */
+export async function setReminderIds(db: Db, id: string, ids: string[]): Promise<void> {
+  await db.update(inspections).set({ reminderIds: ids }).where(eq(inspections.id, id));
+}
+
+export async function clearAllReminderIds(db: Db): Promise<void> {
+  await db.update(inspections).set({ reminderIds: [] }).where(ne(inspections.reminderIds, []));
+}
