@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import type { Tone } from '../../theme/colors';
+import { radius, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+  const { tint } = useTheme().colors.tones[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: tint }]}>
+      <View style={styles.content}>
+        <Icon name={icon} color={tone} />
+        <View style={styles.text}>
+          <Text variant="action" color={tone}>
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text variant="secondary" color={tone}>
+              {message}
+            </Text>
+          )}
+        </View>
+      </View>
+      {action && <Button variant="link" tone={tone} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    flexGrow: 1,
+    flexBasis: 190,
+  },
+  text: { flex: 1 },
+});

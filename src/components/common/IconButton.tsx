@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import type { ContentColor } from './Text';
+import { Touchable } from './Touchable';
+import { radius } from '../../theme/metrics';
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: ContentColor;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  isDisabled,
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      isDisabled={isDisabled}
+      style={[styles.button, isDisabled && styles.disabled]}
+    >
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  disabled: { opacity: 0.35 },
+});

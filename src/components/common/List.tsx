@@ -1,0 +1,43 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { readableColumn, spacing } from '../../theme/metrics';
+
+type ListProps<Item> = Pick<
+  FlashListProps<Item>,
+  | 'data'
+  | 'renderItem'
+  | 'keyExtractor'
+  | 'getItemType'
+  | 'ItemSeparatorComponent'
+  | 'ListHeaderComponent'
+>;
+
+/** A virtualized screen body, padded like `ScrollContent`. Rows are recycled: keep no state in them. */
+export function List<Item>(props: ListProps<Item>): ReactElement {
+  return (
+    <View style={styles.column}>
+      <FlashList
+        {...props}
+        // In a sorted list, keeping the position would hide a row that is inserted at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+/** The `ItemSeparatorComponent` for a list of cards. */
+export function CardGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  column: { ...readableColumn, flex: 1 },
+  content: { padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  gap: { height: spacing.md },
+});

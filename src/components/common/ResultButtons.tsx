@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useDevice } from '../../providers/servicesContext';
+import type { Tone } from '../../theme/colors';
+import { radius, spacing } from '../../theme/metrics';
+import { createThemedStyles, useTheme } from '../../theme/theme';
+
+export interface ResultOption<Value> {
+  value: Value;
+  label: string;
+  tone: Tone;
+  icon?: IconName;
+}
+
+interface ResultButtonsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly ResultOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+/** A segmented control of wide buttons. The chosen one fills with its color. */
+export function ResultButtons<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ResultButtonsProps<Value>): ReactElement {
+  const styles = useStyles();
+  const { tones } = useTheme().colors;
+  const { system } = useDevice();
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const fillColor = tones[option.tone].color;
+        const contentColor = isSelected ? 'textOnTone' : 'textSecondary';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => {
+              system.playHaptic('selection');
+              onChange(option.value);
+            }}
+            style={[
+              styles.button,
+              isSelected && { backgroundColor: fillColor, borderColor: fillColor },
+            ]}
+          >
+            {option.icon && <Icon name={option.icon} size={16} color={contentColor} />}
+            <Text variant="action" color={contentColor} style={styles.label}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: {
+    flexGrow: 1,
+    minWidth: 68,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.field,
+    backgroundColor: colors.surface,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+}));

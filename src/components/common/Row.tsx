@@ -1,0 +1,116 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { Icon, type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+
+interface RowContentProps {
+  title: string;
+  /** One or more lines under the title. Empty lines are skipped. */
+  subtitle?: string | null | readonly (string | null)[];
+  icon?: IconName;
+  /** Colors the icon, and for `danger` the title too. */
+  tone?: Tone;
+  /** A pill. It moves under the text when the layout is compact. */
+  badge?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** The inside of a row, for cards that start with one. */
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  tone,
+  badge,
+  trailing,
+}: RowContentProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  const lines = [subtitle].flat().filter(Boolean);
+  return (
+    <View style={styles.content}>
+      {icon && <IconDisc icon={icon} tone={tone} />}
+      <View style={styles.text}>
+        <Text variant="rowTitle" color={tone === 'danger' ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {lines.map((line, lineIndex) => (
+          <Text key={lineIndex} variant="secondary" color="textSecondary">
+            {line}
+          </Text>
+        ))}
+        {isCompact && badge && <View style={styles.stackedBadge}>{badge}</View>}
+      </View>
+      {!isCompact && badge}
+      {trailing}
+    </View>
+  );
+}
+
+interface RowProps extends RowContentProps {
+  onPress?: () => void;
+}
+
+/** A pressable row without a badge ends in a chevron, unless `trailing` is given (or null). */
+export function Row({ onPress, ...content }: RowProps): ReactElement {
+  if (!onPress) {
+    return (
+      <View style={styles.row}>
+        <RowContent {...content} />
+      </View>
+    );
+  }
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <RowContent trailing={!content.badge && <Icon name="chevron-right" />} {...content} />
+    </Touchable>
+  );
+}
+
+interface RadioRowProps extends RowContentProps {
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function RadioRow({ isSelected, onPress, ...content }: RadioRowProps): ReactElement {
+  const indicator = isSelected ? (
+    <Icon name="radiobox-marked" color="primary" />
+  ) : (
+    <Icon name="radiobox-blank" />
+  );
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
+      <RowContent {...content} trailing={indicator} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends RowContentProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
+  const toggle = (
+    <Switch
+      accessibilityLabel={content.title}
+      value={value}
+      onValueChange={onChange}
+      hitSlop={12}
+    />
+  );
+  return <Row {...content} trailing={toggle} />;
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', paddingHorizontal: 14, paddingVertical: 11, minHeight: 52 },
+  content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+  stackedBadge: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

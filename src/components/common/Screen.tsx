@@ -1,0 +1,93 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useState,
+} from 'react';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { readableColumn, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+
+const FooterHeightContext = createContext(0);
+
+interface ScreenProps {
+  header: ReactNode;
+  /** The primary action. It stays above the safe area and the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen. Its body is a `ScrollContent` or a list. */
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View style={styles.screen}>
+      {header}
+      <View style={[styles.body, sideInsets]}>
+        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+      </View>
+      {footer && (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
+            <View
+              style={styles.footerContent}
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            >
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+interface ScrollContentProps {
+  children: ReactNode;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** Stacks its children in a padded column, and keeps the focused input above the keyboard. */
+export function ScrollContent({ children, ref }: ScrollContentProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const footerHeight = useContext(FooterHeightContext);
+  const bottomInset = footerHeight > 0 ? 0 : insets.bottom;
+
+  return (
+    <KeyboardAwareScrollView
+      ref={ref}
+      bottomOffset={footerHeight + spacing.xxl}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
+    >
+      {children}
+    </KeyboardAwareScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  content: { ...readableColumn, flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+  footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.divider },
+  footerContent: {
+    ...readableColumn,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+}));

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar as PaperSnackbar } from 'react-native-paper';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { SnackbarAction } from '../../providers/dialogsContext';
+import { radius, readableColumn } from '../../theme/metrics';
+import { typography } from '../../theme/typography';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 7000;
+
+// Clears a footer or the tab bar.
+const BOTTOM_OFFSET = 72;
+
+interface SnackbarProps {
+  message: string;
+  action?: SnackbarAction;
+  onDismiss: () => void;
+}
+
+export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactElement {
+  useAnnouncement(message);
+  return (
+    <PaperSnackbar
+      visible
+      duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
+      action={action && { ...action, labelStyle: typography.action }}
+      onDismiss={onDismiss}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      {message}
+    </PaperSnackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { ...readableColumn, bottom: BOTTOM_OFFSET },
+  snackbar: { borderRadius: radius.button },
+});

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useSyncReminders } from './useReminderStatus';
+import { useToday } from '../providers/todayContext';
+
+/** Synchronizes the reminders at launch, on each new day and on each return to the foreground. */
+export function useReminderLifecycle(): void {
+  const syncReminders = useSyncReminders();
+  const today = useToday();
+
+  useEffect(() => {
+    syncReminders();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') syncReminders();
+    });
+    return () => subscription.remove();
+  }, [syncReminders, today]);
+}

@@ -1,0 +1,14 @@
+import { useWrite } from './useWrite';
+import type { PropertyFields } from '../domain/property';
+import { saveProperty } from '../storage/propertyRepository';
+
+interface PropertyChange {
+  id: string;
+  fields: PropertyFields;
+}
+
+export function useSaveProperty(): (change: PropertyChange) => Promise<void> {
+  return useWrite(({ database }, { id, fields }: PropertyChange) =>
+    database.write((db) => saveProperty(db, id, fields)),
+  );
+}

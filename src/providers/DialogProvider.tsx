@@ -1,0 +1,110 @@
+import {
+  type Dispatch,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  useMemo,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { createDialogs } from './createDialogs';
+import {
+  type Dialogs,
+  DialogsContext,
+  type SheetOptions,
+  type SnackbarAction,
+} from './dialogsContext';
+import { useDevice } from './servicesContext';
+import { Sheet } from '../components/common/Sheet';
+import { Snackbar } from '../components/common/Snackbar';
+import type { System } from '../device/system';
+
+interface SheetState {
+  id: string;
+  title: string;
+  content: ReactNode;
+  /** False while the sheet slides out. */
+  isOpen: boolean;
+  dismiss: () => void;
+}
+
+interface SnackbarState {
+  id: string;
+  message: string;
+  action?: SnackbarAction;
+}
+
+function createSheetOpener(
+  setSheet: Dispatch<SetStateAction<SheetState | null>>,
+  system: System,
+): Dialogs['openSheet'] {
+  let resolvePreviousSheet: ((value: null) => void) | undefined;
+
+  return function openSheet<Value>({ title, renderContent }: SheetOptions<Value>) {
+    return new Promise<Value | null>((resolve) => {
+      const id = system.createId();
+      function close(value: Value | null): void {
+        Keyboard.dismiss();
+        setSheet((current) => (current?.id === id ? { ...current, isOpen: false } : current));
+        resolve(value);
+      }
+      resolvePreviousSheet?.(null);
+      resolvePreviousSheet = resolve;
+      Keyboard.dismiss();
+      setSheet({
+        id,
+        title,
+        content: renderContent(close),
+        isOpen: true,
+        dismiss: () => close(null),
+      });
+    });
+  };
+}
+
+/** Hosts one bottom sheet and one snackbar above every screen. */
+export function DialogProvider({ children }: PropsWithChildren): ReactElement {
+  const { system } = useDevice();
+  const [sheet, setSheet] = useState<SheetState | null>(null);
+  const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
+
+  const dialogs = useMemo(() => {
+    function showNotice(message: string, action?: SnackbarAction): void {
+      setSnackbar({ id: system.createId(), message, action });
+    }
+    return createDialogs({ openSheet: createSheetOpener(setSheet, system), showNotice }, system);
+  }, [system]);
+
+  return (
+    <DialogsContext value={dialogs}>
+      <View style={styles.content} aria-hidden={sheet?.isOpen === true}>
+        {children}
+        {snackbar && (
+          <Snackbar
+            key={snackbar.id}
+            message={snackbar.message}
+            action={snackbar.action}
+            onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
+          />
+        )}
+      </View>
+      {sheet && (
+        <Sheet
+          key={sheet.id}
+          title={sheet.title}
+          isOpen={sheet.isOpen}
+          onDismiss={sheet.dismiss}
+          onClosed={() => setSheet((current) => (current?.id === sheet.id ? null : current))}
+        >
+          {sheet.content}
+        </Sheet>
+      )}
+    </DialogsContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

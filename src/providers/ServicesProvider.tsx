@@ -1,0 +1,46 @@
+import { type QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { loadAsync as loadFonts } from 'expo-font';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
+
+import { createQueryClient } from './queryClient';
+import { ServicesContext } from './servicesContext';
+import type { Device } from '../device/device';
+import { preloadPreferences } from '../hooks/useSettings';
+import { launchServices } from '../services/launch';
+import type { Services } from '../services/services';
+import { FONT_SOURCES } from '../theme/typography';
+
+interface Runtime {
+  services: Services;
+  queryClient: QueryClient;
+}
+
+async function createRuntime(device: Device): Promise<Runtime> {
+  const queryClient = createQueryClient();
+  await loadFonts(FONT_SOURCES);
+  await preloadPreferences(queryClient, device);
+  return { services: await launchServices(device), queryClient };
+}
+
+/** Renders its children once the database is open. A failure goes to the error boundary. */
+export function ServicesProvider({
+  device,
+  children,
+}: PropsWithChildren<{ device: Device }>): ReactElement | null {
+  const { showBoundary } = useErrorBoundary();
+  const [runtime, setRuntime] = useState<Runtime | null>(null);
+
+  useEffect(() => {
+    createRuntime(device)
+      .then(setRuntime, showBoundary)
+      .finally(() => device.system.hideSplashScreen());
+  }, [device, showBoundary]);
+
+  if (!runtime) return null;
+  return (
+    <ServicesContext value={runtime.services}>
+      <QueryClientProvider client={runtime.queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}

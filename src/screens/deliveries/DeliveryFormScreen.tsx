@@ -1,0 +1,3 @@
+export function DeliveryFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FileCertificateScreen(): null {
+  return null;
+}

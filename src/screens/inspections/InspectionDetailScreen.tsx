@@ -1,0 +1,3 @@
+export function InspectionDetailScreen(): null {
+  return null;
+}

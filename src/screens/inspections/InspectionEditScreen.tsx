@@ -1,0 +1,3 @@
+export function InspectionEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function InspectionListScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NewInspectionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AuditPackScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PropertyDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LandlordFormScreen(): null {
+  return null;
+}

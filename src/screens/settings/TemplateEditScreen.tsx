@@ -1,0 +1,3 @@
+export function TemplateEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TemplatesScreen(): null {
+  return null;
+}

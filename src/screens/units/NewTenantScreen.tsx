@@ -1,0 +1,3 @@
+export function NewTenantScreen(): null {
+  return null;
+}

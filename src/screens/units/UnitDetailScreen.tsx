@@ -1,0 +1,3 @@
+export function UnitDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function UnitFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DocumentViewerScreen(): null {
+  return null;
+}
