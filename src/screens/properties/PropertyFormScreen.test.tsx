@@ -1,0 +1,97 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates, readRecords, renderApp } from '../../../test/renderApp';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressElement,
+  pressRadio,
+} from '../../../test/userActions';
+
+async function openPropertyForm() {
+  const device = await renderApp();
+  await openTab('Properties');
+  await pressButton('Add property');
+  return device;
+}
+
+test('saves trimmed text, and blank fields as null', async () => {
+  const device = await openPropertyForm();
+
+  await enterText('Property name', '  Alder House ');
+  await enterText('Postcode', '  ');
+  await pressButton('Save');
+
+  const { properties } = await readRecords(device);
+  expect(properties).toMatchObject([{ name: 'Alder House', postcode: null, region: 'UK' }]);
+});
+
+test('requires a name', async () => {
+  await openPropertyForm();
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter a name for the property')).toBeOnTheScreen();
+});
+
+test('creates one property on a double tap', async () => {
+  const device = await openPropertyForm();
+  await enterText('Property name', 'Alder House');
+
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await flushUpdates();
+
+  expect((await readRecords(device)).properties).toHaveLength(1);
+});
+
+test('asks for a ZIP code in the United States', async () => {
+  await openPropertyForm();
+
+  await pressRadio('United States');
+
+  expect(screen.getByLabelText('ZIP code')).toBeOnTheScreen();
+});
+
+test('requires only alarms by default in the United States', async () => {
+  await openPropertyForm();
+
+  await pressRadio('United States');
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveAccessibleName('Smoke & CO alarm');
+});
+
+test('stores a property that needs no gas record', async () => {
+  const device = await openPropertyForm();
+  await enterText('Property name', 'Canal View');
+
+  await pressElement(screen.getByRole('checkbox', { name: 'Gas safety' }));
+  await pressButton('Save');
+
+  expect((await readRecords(device)).properties[0].requiredTypes).toEqual(['eicr', 'alarm']);
+});
+
+test('keeps typed text when the user declines to discard it', async () => {
+  await openPropertyForm();
+  await enterText('Property name', 'Alder House');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Property name')).toHaveDisplayValue('Alder House');
+});
+
+test('keeps the input and names the cause when the disk is full', async () => {
+  const device = await openPropertyForm();
+  await enterText('Property name', 'Alder House');
+  await enterText('Notes', 'x'.repeat(5000));
+  await device.sqlConnection.executeSql('PRAGMA max_page_count = 1', []);
+
+  await pressButton('Save');
+  expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+  await pressButton('OK');
+
+  expect(screen.getByLabelText('Property name')).toHaveDisplayValue('Alder House');
+});
