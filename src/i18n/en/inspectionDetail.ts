@@ -1,1 +1,5 @@
-export const inspectionDetail = {} as const;
+export const inspectionDetail = {
+  title: 'Inspection',
+  noResult: 'No overall result yet',
+  resultCount: '{{label}}: {{count}}',
+} as const;
