@@ -1,22 +1,15 @@
 import { deleteWithFiles } from './recordFiles';
+import { removeFromChain } from './renewalLinks';
 import type { Services } from './services';
 import type { Db } from '../storage/database';
-import {
-  deleteInspectionRow,
-  findSuccessorId,
-  getInspection,
-  updateInspection,
-} from '../storage/inspectionRepository';
+import { deleteInspectionRow } from '../storage/inspectionRepository';
 import { deletePropertyRow } from '../storage/propertyRepository';
 import { listStoredFiles, type RecordScope } from '../storage/storedFiles';
 import { deleteUnitRow } from '../storage/unitRepository';
 
-/** Links the neighbors in the renewal chain, so that earlier records stay superseded. */
 async function deleteInspectionFromChain(db: Db, id: string): Promise<void> {
-  const { supersedesInspectionId } = await getInspection(db, id);
-  const successorId = await findSuccessorId(db, id);
+  await removeFromChain(db, id);
   await deleteInspectionRow(db, id);
-  if (successorId !== null) await updateInspection(db, successorId, { supersedesInspectionId });
 }
 
 const ROW_DELETERS = {

@@ -7,6 +7,12 @@ import { createTimestamp } from '../domain/dates';
 import { AppError } from '../domain/errors';
 import type { Inspection } from '../domain/inspection';
 import type { InspectionSummary } from '../domain/portfolio';
+import {
+  type ChainLink,
+  type ChainRecord,
+  findChain,
+  listChangedLinks,
+} from '../domain/renewalChain';
 
 const { signature, editedAfterSigningAt, notes, reminderIds, ...summaryColumns } =
   getTableColumns(inspections);
@@ -44,13 +50,19 @@ export async function getInspection(db: Db, id: string): Promise<Inspection> {
   return inspection;
 }
 
-/** Returns the id of the record that renews this one, complete or not. */
-export async function findSuccessorId(db: Db, id: string): Promise<string | null> {
-  const [successor] = await db
-    .select({ id: inspections.id })
+/** Returns the renewal chain that contains the inspection, oldest first. */
+export async function readChain(db: Db, id: string): Promise<ChainRecord[]> {
+  const { propertyId } = await getInspection(db, id);
+  const records = await db
+    .select({
+      id: inspections.id,
+      supersedesInspectionId: inspections.supersedesInspectionId,
+      inspectionDate: inspections.inspectionDate,
+      state: inspections.state,
+    })
     .from(inspections)
-    .where(eq(inspections.supersedesInspectionId, id));
-  return successor?.id ?? null;
+    .where(eq(inspections.propertyId, propertyId));
+  return findChain(records, id);
 }
 
 export async function insertInspection(db: Db, inspection: Inspection): Promise<void> {
@@ -66,6 +78,18 @@ export async function updateInspection(
     .update(inspections)
     .set({ ...changes, updatedAt: createTimestamp() })
     .where(eq(inspections.id, id));
+}
+
+/** Links the records into one chain, in the given order. */
+export async function saveChain(db: Db, chain: readonly ChainLink[]): Promise<void> {
+  const links = listChangedLinks(chain);
+  // The unique index allows one successor a record, also between two statements.
+  for (const { id } of links) {
+    await updateInspection(db, id, { supersedesInspectionId: null });
+  }
+  for (const { id, supersedesInspectionId } of links) {
+    await updateInspection(db, id, { supersedesInspectionId });
+  }
 }
 
 /**

@@ -1,1 +1,4 @@
-export const certificate = {} as const;
+export const certificate = {
+  title: 'File a certificate',
+  description: 'Already have one? Enter its dates and attach it',
+} as const;

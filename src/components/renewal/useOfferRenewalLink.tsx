@@ -1,0 +1,42 @@
+import { getLinkKind, RenewalLinkQuestion } from './RenewalLinkQuestion';
+import type { InspectionEntry } from '../../domain/portfolio';
+import { isChainInDateOrder, listHistory, listLinkCandidates } from '../../domain/renewalChain';
+import { useRenewalLinks } from '../../hooks/useRenewalLinks';
+import { t } from '../../i18n/translate';
+import { useDialogs } from '../../providers/dialogsContext';
+
+/**
+ * Returns a function to call after completing an inspection. A linked one moves to its date's index
+ * in its chain. For an unlinked one, the user is asked whether it replaces a current record.
+ */
+export function useOfferRenewalLink(): (inspectionId: string) => Promise<void> {
+  const dialogs = useDialogs();
+  const { readCurrentPortfolio, link, reorder } = useRenewalLinks();
+
+  return async function offerRenewalLink(inspectionId) {
+    const portfolio = await readCurrentPortfolio();
+    const inspection = portfolio.inspectionsById.get(inspectionId);
+    if (!inspection) return;
+    if (!isChainInDateOrder(listHistory(portfolio, inspection))) await reorder(inspectionId);
+
+    const candidates = listLinkCandidates(portfolio, inspection);
+    const [defaultCandidate] = candidates;
+    if (!defaultCandidate) return;
+
+    const candidate = await dialogs.openSheet<InspectionEntry>({
+      title: t(`renewal.link.${getLinkKind(inspection, defaultCandidate)}.title`),
+      renderContent: (close) => (
+        <RenewalLinkQuestion
+          inspection={inspection}
+          candidates={candidates}
+          defaultCandidate={defaultCandidate}
+          onAnswer={close}
+        />
+      ),
+    });
+    if (!candidate) return;
+
+    await link({ inspectionId, chainMemberId: candidate.id });
+    dialogs.showSuccess(t(`renewal.link.${getLinkKind(inspection, candidate)}.done`));
+  };
+}
