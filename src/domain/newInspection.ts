@@ -9,20 +9,10 @@ import {
   inspectionSubjectShape,
   validateCustomTypeName,
 } from './inspection';
-import { t } from '../i18n/translate';
 
-export const subjectFormSchema: z.ZodType<InspectionSubject, InspectionSubject> = z
-  .object({
-    ...inspectionSubjectShape,
-    propertyId: z.string().min(1, t('newInspection.propertyRequired')),
-  })
+export const newInspectionSchema = z
+  .object({ ...inspectionSubjectShape, inspectionDate: calendarDateSchema })
   .superRefine(validateCustomTypeName);
-
-export const newInspectionFormSchema = z.object({
-  subject: subjectFormSchema,
-  inspectionDate: calendarDateSchema,
-});
-export type NewInspectionFormValues = z.output<typeof newInspectionFormSchema>;
 
 export type NewInspectionFields = InspectionSubject &
   Partial<InspectionDetails> &
