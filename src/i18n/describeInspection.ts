@@ -21,14 +21,19 @@ export function describeExpiry(inspection: InspectionEntry): string {
   return dateStatus === 'overdue' ? t('labels.expired', { date }) : t('labels.expires', { date });
 }
 
-function describeDraft(inspection: InspectionEntry, today: CalendarDate): string {
-  const { expiryDate, dateStatus, resultCounts } = inspection;
-  if (expiryDate !== null && dateStatus !== 'valid') {
-    return describeRelativeExpiry(countDaysBetween(today, expiryDate));
-  }
+/** "5 of 14 checked", or null for an empty checklist. */
+export function describeDraftProgress({ resultCounts }: InspectionEntry): string | null {
   const itemCount = countItems(resultCounts);
-  if (expiryDate !== null || itemCount === 0) return describeExpiry(inspection);
+  if (itemCount === 0) return null;
   return t('labels.checkedCount', { answeredCount: countAnsweredItems(resultCounts), itemCount });
+}
+
+function describeDraft(inspection: InspectionEntry, today: CalendarDate): string {
+  const { expiryDate, dateStatus } = inspection;
+  if (expiryDate === null) return describeDraftProgress(inspection) ?? describeExpiry(inspection);
+  return dateStatus === 'valid'
+    ? describeExpiry(inspection)
+    : describeRelativeExpiry(countDaysBetween(today, expiryDate));
 }
 
 /** The line under an inspection's name in a list: the date that matters most for its status. */

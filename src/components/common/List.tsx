@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
@@ -13,14 +13,24 @@ type ListProps<Item> = Pick<
   | 'getItemType'
   | 'ItemSeparatorComponent'
   | 'ListHeaderComponent'
->;
+> & {
+  /** The list returns to its top whenever this value changes. */
+  scrollResetKey?: string;
+};
 
 /** A virtualized screen body, padded like `ScrollContent`. Rows are recycled: keep no state in them. */
-export function List<Item>(props: ListProps<Item>): ReactElement {
+export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <View style={styles.column}>
       <FlashList
         {...props}
+        ref={listRef}
         // In a sorted list, keeping the position would hide a row that is inserted at the top.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

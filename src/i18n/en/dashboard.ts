@@ -1,1 +1,54 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  headline: {
+    welcome: 'Welcome to Certday',
+    attention_one: '{{count}} needs your attention',
+    attention_other: '{{count}} need your attention',
+    noInspections: 'Add your first record',
+    missing_one: '{{count}} record is missing',
+    missing_other: '{{count}} records are missing',
+    copies_one: '{{count}} tenant copy is due',
+    copies_other: '{{count}} tenant copies are due',
+    noCurrentRecords: 'Nothing is due',
+    inDate: 'Everything is in date',
+  },
+  tiles: { overdue: 'Overdue', expiring: 'Expiring soon', all: 'Total' },
+  tileLabel: '{{name}}: {{count}}',
+  seeAll: 'See all {{count}}',
+  seeAllLabel: '{{label}}: {{section}}',
+  attention: 'Needs attention',
+  drafts: 'In progress',
+  resume: 'Resume',
+  missing: {
+    title: 'Missing records',
+    count: '{{count}} missing',
+    typeInUnits: '{{type}}: {{units}}',
+    choose: 'Which record do you want to add?',
+    hasDraft: 'Draft in progress',
+  },
+  copies: 'Tenant copies due',
+  noProperties: {
+    title: 'No properties yet',
+    message: 'Add a property, log its safety checks, and get a reminder before each one runs out.',
+    action: 'Add your first property',
+  },
+  noInspections: {
+    title: 'No inspections yet',
+    message: 'File the certificates you already hold, or work through a checklist on site.',
+    action: 'Add your first inspection',
+  },
+  inDate: {
+    title: 'Nothing expires in the next 30 days',
+    message: 'Next up: {{name}} at {{target}}, on {{date}}.',
+  },
+  chart: {
+    title: 'Expiring in the next 12 months',
+    month: '{{count}} in {{monthName}}',
+  },
+  upcoming: {
+    title: 'Next 12 months',
+    count_one: '{{count}} record expires',
+    count_other: '{{count}} records expire',
+    emptyTitle: 'Nothing is due to expire',
+    emptyMessage: 'Records that run out in the coming months appear here, month by month.',
+  },
+} as const;

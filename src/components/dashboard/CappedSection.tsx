@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+
+import { t } from '../../i18n/translate';
+import { RowCard } from '../common/Card';
+import { Section } from '../common/Section';
+
+interface CappedSectionProps<Item> {
+  title: string;
+  items: readonly Item[];
+  maxRowCount: number;
+  /** Returns a row with a key. */
+  renderRow: (item: Item) => ReactElement;
+  /** Opens the whole list. Without it, a section with hidden rows expands in place. */
+  onSeeAll?: () => void;
+}
+
+/** A section with the first rows of a list, or nothing when the list is empty. */
+export function CappedSection<Item>({
+  title,
+  items,
+  maxRowCount,
+  renderRow,
+  onSeeAll,
+}: CappedSectionProps<Item>): ReactElement | null {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (items.length === 0) return null;
+
+  const visibleItems = isExpanded ? items : items.slice(0, maxRowCount);
+  const label = t('dashboard.seeAll', { count: items.length });
+  const seeAllAction = {
+    label,
+    accessibilityLabel: t('dashboard.seeAllLabel', { label, section: title }),
+    onPress: onSeeAll ?? (() => setIsExpanded(true)),
+  };
+  return (
+    <Section title={title} action={visibleItems.length < items.length ? seeAllAction : undefined}>
+      <RowCard>{visibleItems.map(renderRow)}</RowCard>
+    </Section>
+  );
+}

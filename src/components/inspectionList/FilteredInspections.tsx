@@ -1,0 +1,84 @@
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FilterBar } from './FilterBar';
+import { InspectionResults } from './InspectionResults';
+import {
+  EMPTY_FILTERS,
+  filterInspections,
+  hasActiveFilter,
+  sortByExpiry,
+} from '../../domain/inspectionFilters';
+import type { Portfolio } from '../../domain/portfolio';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useInspectionFilters } from '../../hooks/useInspectionFilters';
+import { t } from '../../i18n/translate';
+import { spacing } from '../../theme/metrics';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ScrollContent } from '../common/Screen';
+import { Text } from '../common/Text';
+
+export function FilteredInspections({ portfolio }: { portfolio: Portfolio }): ReactElement {
+  const [filters, setFilters] = useInspectionFilters(portfolio);
+  const sortedInspections = useMemo(() => sortByExpiry(portfolio.inspections), [portfolio]);
+  const inspections = filterInspections(sortedInspections, filters);
+  const isFiltered = hasActiveFilter(filters);
+  const matchCountText = t('inspectionList.matchCount', {
+    matchCount: inspections.length,
+    totalCount: sortedInspections.length,
+  });
+  useAnnouncement(isFiltered ? matchCountText : undefined);
+
+  const filterBar = (
+    <FilterBar filters={filters} properties={portfolio.properties} onChange={setFilters} />
+  );
+  const clearAction = {
+    label: t('inspectionList.clearFilters'),
+    onPress: () => setFilters(EMPTY_FILTERS),
+  };
+
+  if (inspections.length === 0) {
+    return (
+      <ScrollContent>
+        {filterBar}
+        <EmptyState
+          icon="filter-outline"
+          tone="neutral"
+          title={t('inspectionList.noMatch.title')}
+          message={t('inspectionList.noMatch.message')}
+          action={clearAction}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <InspectionResults
+      inspections={inspections}
+      scrollResetKey={JSON.stringify(filters)}
+      header={
+        <View style={!isFiltered && styles.unfilteredHeader}>
+          {filterBar}
+          {isFiltered && (
+            <View style={styles.matchLine}>
+              <Text variant="secondary" color="textSecondary">
+                {matchCountText}
+              </Text>
+              <Button variant="link" {...clearAction} />
+            </View>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  unfilteredHeader: { paddingBottom: spacing.md },
+  matchLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

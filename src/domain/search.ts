@@ -1,0 +1,145 @@
+import { groupBy } from './collections';
+import { sortByExpiry } from './inspectionFilters';
+import { INSPECTION_TYPES } from './inspectionType';
+import type { InspectionEntry, Portfolio, PropertyEntry } from './portfolio';
+import { REGIONS } from './region';
+import { normalizeSearchText, splitSearchWords } from './searchText';
+import type { InspectionStatus } from './status';
+import type { Unit } from './unit';
+import { joinParts } from '../i18n/format';
+import { formatAddress, getTypeName } from '../i18n/names';
+import { t } from '../i18n/translate';
+
+export const SEARCH_KINDS = ['property', 'unit', 'inspection', 'inspector'] as const;
+
+/** A name and company pair, as it is spelled on the newest of its inspections. */
+export interface InspectorEntry {
+  name: string | null;
+  company: string | null;
+  inspections: InspectionEntry[];
+}
+
+export type SearchResult = { id: string } & (
+  | { kind: 'property'; property: PropertyEntry }
+  | { kind: 'unit'; unit: Unit; property: PropertyEntry }
+  | { kind: 'inspection'; inspection: InspectionEntry }
+  | { kind: 'inspector'; inspector: InspectorEntry }
+);
+
+export interface SearchIndexEntry {
+  result: SearchResult;
+  normalizedText: string;
+}
+
+type Fields = (string | null | undefined)[];
+
+function normalizeFields(fields: Fields): string {
+  return normalizeSearchText(joinParts(fields, '\n'));
+}
+
+function createEntry(result: SearchResult, fields: Fields): SearchIndexEntry {
+  return { result, normalizedText: normalizeFields(fields) };
+}
+
+function indexProperty(property: PropertyEntry): SearchIndexEntry {
+  return createEntry({ kind: 'property', id: property.id, property }, [
+    property.name,
+    formatAddress(property),
+    property.postcode?.replaceAll(' ', ''),
+  ]);
+}
+
+function indexUnits(property: PropertyEntry): SearchIndexEntry[] {
+  return property.units.map((unit) =>
+    createEntry({ kind: 'unit', id: unit.id, unit, property }, [
+      property.name,
+      unit.label,
+      unit.tenantName,
+    ]),
+  );
+}
+
+function indexInspections(inspections: readonly InspectionEntry[]): SearchIndexEntry[] {
+  // Translating is slow, so each name is looked up once and not for each inspection.
+  const namesByType = new Map(
+    INSPECTION_TYPES.map((type) => [
+      type,
+      [...new Set(REGIONS.map((region) => getTypeName(type, region)))].join('\n'),
+    ]),
+  );
+  const statusNames: Record<InspectionStatus, string> = t('labels.status', { returnObjects: true });
+
+  return sortByExpiry(inspections).map((inspection) =>
+    createEntry({ kind: 'inspection', id: inspection.id, inspection }, [
+      inspection.customTypeName,
+      namesByType.get(inspection.type),
+      inspection.property.name,
+      inspection.unit?.label,
+      inspection.certificateRef,
+      inspection.inspectorName,
+      inspection.inspectorCompany,
+      statusNames[inspection.status],
+      inspection.isCurrent && inspection.dateStatus === 'overdue' ? statusNames.overdue : null,
+    ]),
+  );
+}
+
+function indexInspectors(inspections: readonly InspectionEntry[]): SearchIndexEntry[] {
+  const inspectionsByInspector = groupBy(inspections, (inspection) =>
+    normalizeFields([inspection.inspectorName, inspection.inspectorCompany]),
+  );
+  inspectionsByInspector.delete('');
+
+  return Array.from(inspectionsByInspector, ([id, group]) => {
+    const inspector = {
+      name: group[0]?.inspectorName ?? null,
+      company: group[0]?.inspectorCompany ?? null,
+      inspections: group,
+    };
+    return { result: { kind: 'inspector', id, inspector }, normalizedText: id };
+  });
+}
+
+/** Normalizes every searchable text once, so that a keystroke only compares strings. */
+export function createSearchIndex({ properties, inspections }: Portfolio): SearchIndexEntry[] {
+  return [
+    ...properties.map(indexProperty),
+    ...properties.flatMap(indexUnits),
+    ...indexInspections(inspections),
+    ...indexInspectors(inspections),
+  ];
+}
+
+/**
+ * Returns the entries that contain every word of `query`, in any order. Those that contain the
+ * whole phrase come first, so that "flat 2" ranks Flat 2 above a Flat 1 with a 2 in its reference.
+ */
+export function findSearchResults(
+  index: readonly SearchIndexEntry[],
+  query: string,
+): SearchResult[] {
+  const words = splitSearchWords(query);
+  if (words.length === 0) return [];
+
+  const phrase = words.join(' ');
+  const phraseMatches: SearchResult[] = [];
+  const wordMatches: SearchResult[] = [];
+  for (const { result, normalizedText } of index) {
+    if (normalizedText.includes(phrase)) {
+      phraseMatches.push(result);
+    } else if (words.every((word) => normalizedText.includes(word))) {
+      wordMatches.push(result);
+    }
+  }
+  return [...phraseMatches, ...wordMatches];
+}
+
+export function findInspector(
+  index: readonly SearchIndexEntry[],
+  inspectorId: string,
+): InspectorEntry | null {
+  for (const { result } of index) {
+    if (result.kind === 'inspector' && result.id === inspectorId) return result.inspector;
+  }
+  return null;
+}
