@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { AppError } from './errors';
 import { idSchema, storedFileNameSchema, timestampSchema } from './fields';
 
 export const MAX_PHOTOS_PER_ITEM = 5;
@@ -14,3 +15,13 @@ export const photoSchema = z.object({
   takenAt: timestampSchema,
 });
 export type Photo = z.output<typeof photoSchema>;
+
+/** Throws when an item would hold `photoCount` photos and that is too many. */
+export function assertPhotoLimit(photoCount: number): void {
+  if (photoCount > MAX_PHOTOS_PER_ITEM) {
+    throw new AppError(
+      'photoLimitReached',
+      `Too many photos: photoCount=${photoCount}, max=${MAX_PHOTOS_PER_ITEM}`,
+    );
+  }
+}

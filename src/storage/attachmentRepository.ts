@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Db } from './database';
+import { insertRows } from './insertRows';
 import { attachments } from './schema';
 import type { Attachment } from '../domain/attachment';
 
@@ -10,4 +11,12 @@ export async function listAttachments(db: Db, inspectionId: string): Promise<Att
     .from(attachments)
     .where(eq(attachments.inspectionId, inspectionId))
     .orderBy(attachments.createdAt, sql`rowid`);
+}
+
+export async function insertAttachments(db: Db, rows: readonly Attachment[]): Promise<void> {
+  await insertRows(db, attachments, rows);
+}
+
+export async function deleteAttachmentRow(db: Db, id: string): Promise<void> {
+  await db.delete(attachments).where(eq(attachments.id, id));
 }
