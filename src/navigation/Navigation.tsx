@@ -1,6 +1,7 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
+import { PhotoRecovery } from './PhotoRecovery';
 import { RootNavigator } from './RootNavigator';
 import type { RootParams } from './routes';
 import { useReminderTaps } from './useReminderTaps';
@@ -21,6 +22,7 @@ export function Navigation(): ReactElement {
     <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsReady(true)}>
       <DialogProvider>
         <RootNavigator />
+        {isReady && <PhotoRecovery />}
       </DialogProvider>
     </NavigationContainer>
   );

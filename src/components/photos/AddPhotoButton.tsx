@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { useAddPhotos } from '../../hooks/useAddPhotos';
+import { t } from '../../i18n/translate';
+import type { PhotoTarget } from '../../services/photos';
+import { Button } from '../common/Button';
+
+/** The link on an item that has no photos. */
+export function AddPhotoButton(target: PhotoTarget): ReactElement {
+  const addPhotos = useAddPhotos(target, 0);
+  return (
+    <Button
+      variant="link"
+      icon="camera-plus-outline"
+      label={t('photos.add')}
+      isLoading={addPhotos.isRunning}
+      onPress={addPhotos.run}
+    />
+  );
+}

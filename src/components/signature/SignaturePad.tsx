@@ -1,0 +1,78 @@
+import { type ReactElement, useCallback, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+
+import { StrokeInput } from './StrokeInput';
+import { StrokesSvg } from './StrokesSvg';
+import { addStroke, type Drawing, type Size, type Stroke } from '../../domain/signature';
+import { t } from '../../i18n/translate';
+import { radius, spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+import { Text } from '../common/Text';
+
+const PREFERRED_SIZE = { width: 330, height: 240 };
+
+interface SignaturePadProps {
+  drawing: Drawing | null;
+  /** A state setter. */
+  onChange: (update: (drawing: Drawing | null) => Drawing) => void;
+}
+
+export function SignaturePad({ drawing, onChange }: SignaturePadProps): ReactElement {
+  const styles = useStyles();
+  const [padSize, setPadSize] = useState<Size>(PREFERRED_SIZE);
+  const endStroke = useCallback(
+    (stroke: Stroke) => onChange((current) => addStroke(current, stroke, padSize)),
+    [onChange, padSize],
+  );
+
+  function measurePad(event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    // A hidden tab measures zero.
+    if (width > 0 && height > 0) setPadSize({ width, height });
+  }
+
+  return (
+    <View style={styles.frame}>
+      <View
+        accessible
+        role="img"
+        aria-label={drawing ? t('signature.pad.drawnLabel') : t('signature.pad.emptyLabel')}
+        accessibilityHint={t('signature.pad.hint')}
+        onLayout={measurePad}
+        style={styles.pad}
+      >
+        <View style={styles.baseline}>
+          <Text variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            {t('signature.pad.instruction')}
+          </Text>
+        </View>
+        {drawing && (
+          <StrokesSvg
+            strokes={drawing.strokes}
+            viewBox={`0 0 ${drawing.canvasWidth} ${drawing.canvasHeight}`}
+          />
+        )}
+        <StrokeInput onStrokeEnd={endStroke} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    height: PREFERRED_SIZE.height,
+    minHeight: 130,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.field,
+    overflow: 'hidden',
+  },
+  pad: { flex: 1, justifyContent: 'flex-end' },
+  baseline: {
+    margin: spacing.md,
+    paddingTop: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
