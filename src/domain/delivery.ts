@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { type CalendarDate, compareDates } from './dates';
 import {
   calendarDateSchema,
   createDefaultedSchema,
@@ -9,6 +10,7 @@ import {
   idSchema,
   timestampSchema,
 } from './fields';
+import { t } from '../i18n/translate';
 
 export const DELIVERY_METHODS = ['email', 'hand', 'post', 'displayed'] as const;
 
@@ -26,3 +28,27 @@ export const deliverySchema = z.object({
   createdAt: timestampSchema,
 });
 export type Delivery = z.output<typeof deliverySchema>;
+
+export interface DeliveryFields extends Pick<Delivery, 'deliveredDate' | 'method'> {
+  unitIds: string[];
+}
+
+export function createDeliveryFormSchema(
+  inspectionDate: CalendarDate,
+  today: CalendarDate,
+): z.ZodType<DeliveryFields, DeliveryFields> {
+  return z.object({
+    deliveredDate: calendarDateSchema
+      .refine((date) => date <= today, t('deliveries.form.dateInFuture'))
+      .refine((date) => date >= inspectionDate, t('deliveries.form.dateBeforeInspection')),
+    method: deliverySchema.shape.method,
+    unitIds: z.array(idSchema).min(1, t('deliveries.form.unitRequired')),
+  });
+}
+
+export function compareLatestFirst(first: Delivery, second: Delivery): number {
+  return (
+    compareDates(second.deliveredDate, first.deliveredDate) ||
+    Date.parse(second.createdAt) - Date.parse(first.createdAt)
+  );
+}

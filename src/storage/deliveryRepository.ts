@@ -1,7 +1,18 @@
+import { eq } from 'drizzle-orm';
+
 import type { Db } from './database';
+import { insertRows } from './insertRows';
 import { deliveries } from './schema';
 import type { Delivery } from '../domain/delivery';
 
 export async function listDeliveries(db: Db): Promise<Delivery[]> {
   return db.select().from(deliveries);
+}
+
+export async function insertDeliveries(db: Db, rows: readonly Delivery[]): Promise<void> {
+  await insertRows(db, deliveries, rows);
+}
+
+export async function deleteDeliveryRow(db: Db, id: string): Promise<void> {
+  await db.delete(deliveries).where(eq(deliveries.id, id));
 }

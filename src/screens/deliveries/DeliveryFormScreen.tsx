@@ -1,3 +1,88 @@
-export function DeliveryFormScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '../../components/common/Button';
+import { StackHeader } from '../../components/common/Header';
+import { FallbackScreen } from '../../components/common/QueryFallback';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { DeliveryForm } from '../../components/deliveries/DeliveryForm';
+import { createDeliveryFormSchema, type DeliveryFields } from '../../domain/delivery';
+import type { InspectionEntry, Portfolio } from '../../domain/portfolio';
+import { listRecipientUnits } from '../../domain/tenantCopies';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePortfolio } from '../../hooks/usePortfolio';
+import { useWrite } from '../../hooks/useWrite';
+import { describeSubject } from '../../i18n/describeTenantCopies';
+import { t } from '../../i18n/translate';
+import type { RootScreenProps } from '../../navigation/routes';
+import { useDialogs } from '../../providers/dialogsContext';
+import { logDeliveries } from '../../services/deliveries';
+
+interface DeliveryEditorProps {
+  inspection: InspectionEntry;
+  portfolio: Portfolio;
+  initialUnitId?: string;
+}
+
+function DeliveryEditor({
+  inspection,
+  portfolio,
+  initialUnitId,
+}: DeliveryEditorProps): ReactElement {
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const writeDeliveries = useWrite(logDeliveries);
+  const units = listRecipientUnits(inspection, portfolio);
+  // The log is evidence, so among several units the user chooses each one.
+  const initialUnits = units.filter(({ id }) => units.length === 1 || id === initialUnitId);
+  const form = useForm<DeliveryFields>({
+    resolver: zodResolver(createDeliveryFormSchema(inspection.inspectionDate, portfolio.today)),
+    defaultValues: {
+      deliveredDate: portfolio.today,
+      method: 'hand',
+      unitIds: initialUnits.map(({ id }) => id),
+    },
+    mode: 'onChange',
+  });
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  const save = useAction(
+    form.handleSubmit(async ({ unitIds, ...fields }) => {
+      await writeDeliveries({
+        ...fields,
+        inspectionIds: [inspection.id],
+        units: units.filter(({ id }) => unitIds.includes(id)),
+      });
+      allowLeaving();
+      navigation.goBack();
+      dialogs.showSuccess(t('deliveries.recorded', { count: unitIds.length }));
+    }),
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader isForm title={t('deliveries.record')} subtitle={describeSubject(inspection)} />
+      }
+      footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
+    >
+      <ScrollContent>
+        <DeliveryForm control={form.control} units={units} region={inspection.property.region} />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function DeliveryFormScreen({ route }: RootScreenProps<'DeliveryForm'>): ReactElement {
+  const { inspectionId, unitId } = route.params;
+  const query = usePortfolio();
+  const portfolio = query.data;
+  const inspection = portfolio?.inspectionsById.get(inspectionId);
+  if (!portfolio || !inspection) {
+    return <FallbackScreen title={t('deliveries.record')} query={query} />;
+  }
+  return <DeliveryEditor inspection={inspection} portfolio={portfolio} initialUnitId={unitId} />;
 }
