@@ -1,21 +1,44 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { units } from './schema';
 import { createTimestamp } from '../domain/dates';
-import type { Unit } from '../domain/unit';
+import { hasUnitWithLabel, type Tenant, type Unit, type UnitFields } from '../domain/unit';
 
 export async function listUnits(db: Db): Promise<Unit[]> {
   return db.select().from(units);
 }
 
-/** Inserts the unit, or updates the one with this id. */
-export async function saveUnit(db: Db, unit: Omit<Unit, 'createdAt' | 'updatedAt'>): Promise<void> {
+export interface UnitChange {
+  id: string;
+  propertyId: string;
+  fields: UnitFields;
+}
+
+/** Inserts the unit, or updates the one with this id. Rejects a label that another unit has. */
+export async function saveUnit(db: Db, { id, propertyId, fields }: UnitChange): Promise<void> {
+  const otherUnits = await db
+    .select({ label: units.label })
+    .from(units)
+    .where(and(eq(units.propertyId, propertyId), ne(units.id, id)));
+  if (hasUnitWithLabel(otherUnits, fields.label)) {
+    throw new Error(`Duplicate unit label: propertyId=${propertyId}, unitId=${id}`);
+  }
+
   const now = createTimestamp();
   await db
     .insert(units)
-    .values({ ...unit, createdAt: now, updatedAt: now })
-    .onConflictDoUpdate({ target: units.id, set: { ...unit, updatedAt: now } });
+    .values({ ...fields, id, propertyId, createdAt: now, updatedAt: now })
+    .onConflictDoUpdate({ target: units.id, set: { ...fields, updatedAt: now } });
+}
+
+/** Sets `tenantChangedAt`, so that earlier deliveries stop counting. */
+export async function replaceTenant(db: Db, id: string, tenant: Tenant): Promise<void> {
+  const now = createTimestamp();
+  await db
+    .update(units)
+    .set({ ...tenant, tenantChangedAt: now, updatedAt: now })
+    .where(eq(units.id, id));
 }
 
 export async function deleteUnitRow(db: Db, id: string): Promise<void> {

@@ -1,1 +1,40 @@
-export const properties = {} as const;
+export const properties = {
+  empty: {
+    title: 'No properties yet',
+    message: 'Add a property, then its units and the certificates you already have.',
+  },
+  noUnits: 'No units',
+  typeStatus: '{{type}}: {{status}}',
+  typeMissing: '{{type}} missing',
+  missing: 'Missing',
+  partial: 'Not every unit has one',
+  matrix: {
+    add: 'Add',
+    days_zero: 'Today',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    cell: '{{target}}, {{type}}: {{description}}',
+    addRequired: 'Missing. Add',
+    addOptional: 'No record. Add',
+    missingCount_one: '{{count}} record that this property needs is missing',
+    missingCount_other: '{{count}} records that this property needs are missing',
+  },
+  detail: {
+    title: 'Property',
+    units: 'Units',
+    noUnitsTitle: 'No units yet',
+    noUnitsMessage:
+      'Add each flat or room. For a house let as a whole, add one to hold the tenant.',
+    noInspections: 'No whole-property inspections',
+    about: 'About',
+    address: 'Address',
+    auditPack: 'Audit pack',
+    auditPackHint: 'Every record and certificate in one file',
+    delete: 'Delete property',
+  },
+  newInspection: 'New inspection',
+  noInspectionsHint: 'Start one, or file a certificate you already have.',
+  showEarlier_one: 'Show {{count}} earlier record',
+  showEarlier_other: 'Show {{count}} earlier records',
+  hideEarlier: 'Hide earlier records',
+} as const;

@@ -1,49 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Card } from '../../components/common/Card';
+import { EmptyState } from '../../components/common/EmptyState';
 import { FloatingButton } from '../../components/common/FloatingButton';
 import { TabHeader } from '../../components/common/Header';
 import { CardGap, List } from '../../components/common/List';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { RowContent } from '../../components/common/Row';
-import { Screen } from '../../components/common/Screen';
-import { StatusPill } from '../../components/inspections/StatusPill';
-import { getWorstStatus } from '../../domain/status';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { PropertyCard } from '../../components/properties/PropertyCard';
+import type { Portfolio, PropertyEntry } from '../../domain/portfolio';
 import { usePortfolio } from '../../hooks/usePortfolio';
+import { joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
-export function PropertyListScreen(): ReactElement {
+function describeCounts({ properties, units }: Portfolio): string {
+  return joinParts([
+    t('common.counts.property', { count: properties.length }),
+    units.length > 0 ? t('common.counts.unit', { count: units.length }) : null,
+  ]);
+}
+
+function PropertyList({ properties }: { properties: PropertyEntry[] }): ReactElement {
   const navigation = useNavigation();
+  const addAction = {
+    label: t('propertyForm.addTitle'),
+    onPress: () => navigation.navigate('PropertyForm'),
+  };
+
+  if (properties.length === 0) {
+    return (
+      <ScrollContent>
+        <EmptyState
+          icon="home-city"
+          title={t('properties.empty.title')}
+          message={t('properties.empty.message')}
+          action={{ ...addAction, icon: 'plus' }}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <>
+      <List
+        data={properties}
+        keyExtractor={(property) => property.id}
+        ItemSeparatorComponent={CardGap}
+        renderItem={({ item }) => <PropertyCard property={item} />}
+      />
+      <FloatingButton {...addAction} />
+    </>
+  );
+}
+
+export function PropertyListScreen(): ReactElement {
   const query = usePortfolio();
-  const properties = query.data?.properties;
-  const overline = t('common.counts.property', { count: properties?.length ?? 0 });
+  const portfolio = query.data;
+  const overline = portfolio ? describeCounts(portfolio) : t('common.appName');
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.properties')} overline={overline} />}>
-      {properties ? (
-        <List
-          data={properties}
-          keyExtractor={(property) => property.id}
-          ItemSeparatorComponent={CardGap}
-          renderItem={({ item }) => (
-            <Card onPress={() => navigation.navigate('PropertyDetail', { propertyId: item.id })}>
-              <RowContent
-                icon="home-city"
-                title={item.name}
-                subtitle={t('common.counts.unit', { count: item.units.length })}
-                badge={<StatusPill status={getWorstStatus(item.inspections)} />}
-              />
-            </Card>
-          )}
-        />
+      {portfolio ? (
+        <PropertyList properties={portfolio.properties} />
       ) : (
         <QueryFallback query={query} />
       )}
-      <FloatingButton
-        label={t('propertyForm.addTitle')}
-        onPress={() => navigation.navigate('PropertyForm')}
-      />
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+import { isCoveringAllUnits } from './coverage';
+import type { InspectionEntry, Portfolio, PropertyEntry } from './portfolio';
+import type { Unit } from './unit';
+
+/** A unit with its property and its inspections, newest first. */
+export interface UnitEntry extends Unit {
+  property: PropertyEntry;
+  inspections: InspectionEntry[];
+  /** The current whole-property records that cover the unit. */
+  coveringInspections: InspectionEntry[];
+}
+
+export function findUnitEntry(portfolio: Portfolio, unitId: string): UnitEntry | null {
+  const unit = portfolio.unitsById.get(unitId);
+  const property = unit && portfolio.propertiesById.get(unit.propertyId);
+  if (!property) return null;
+  return {
+    ...unit,
+    property,
+    inspections: property.inspections.filter((inspection) => inspection.unitId === unitId),
+    coveringInspections: property.inspections.filter(isCoveringAllUnits),
+  };
+}

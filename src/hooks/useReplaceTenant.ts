@@ -1,0 +1,9 @@
+import { useWrite } from './useWrite';
+import type { Tenant } from '../domain/unit';
+import { replaceTenant } from '../storage/unitRepository';
+
+export function useReplaceTenant(unitId: string): (tenant: Tenant) => Promise<void> {
+  return useWrite(({ database }, tenant: Tenant) =>
+    database.write((db) => replaceTenant(db, unitId, tenant)),
+  );
+}

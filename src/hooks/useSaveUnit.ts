@@ -1,0 +1,8 @@
+import { useWrite } from './useWrite';
+import { saveUnit, type UnitChange } from '../storage/unitRepository';
+
+export function useSaveUnit(): (change: UnitChange) => Promise<void> {
+  return useWrite(({ database }, change: UnitChange) =>
+    database.write((db) => saveUnit(db, change)),
+  );
+}
