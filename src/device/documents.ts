@@ -8,7 +8,10 @@ export interface SharedFile {
 }
 
 export interface PrintJob {
-  /** Self-contained: the print view cannot load local files. Sets no `@page` margin of its own. */
+  /**
+   * A whole document, with a `<head>` and no `@page` margin of its own. Self-contained, because the
+   * print view cannot load local files.
+   */
   html: string;
   /** In points. */
   pageWidth: number;
@@ -17,7 +20,7 @@ export interface PrintJob {
 }
 
 export interface PdfPrinter {
-  /** Returns the URI of a PDF in the cache directory. Rejects with `printFailed`. */
+  /** Returns the URI of a PDF in the cache directory. Rejects with `printFailed` or `storageFull`. */
   printToFile(job: PrintJob): Promise<string>;
 }
 
