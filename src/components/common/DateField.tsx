@@ -68,6 +68,8 @@ interface DateFieldProps extends FieldProps {
   onClear?: () => void;
   /** Where the picker starts while there is no value. Defaults to today. */
   initialDate?: CalendarDate | null;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
 }
 
 /** Not for use inside a sheet, which the iOS calendar's sheet would replace. */
@@ -77,6 +79,7 @@ export function DateField({
   onChange,
   onClear,
   initialDate,
+  isInvalid = false,
   ...field
 }: DateFieldProps): ReactElement {
   const styles = useStyles();
@@ -91,7 +94,7 @@ export function DateField({
 
   return (
     <Field {...field}>
-      <View style={[styles.box, field.error !== undefined && styles.invalid]}>
+      <View style={[styles.box, (isInvalid || field.error !== undefined) && styles.invalid]}>
         <Touchable aria-label={`${field.label}: ${text}`} onPress={pick.run} style={styles.button}>
           <Text color={value === null ? 'textSecondary' : 'text'} style={styles.text}>
             {text}
