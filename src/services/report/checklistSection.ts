@@ -1,0 +1,100 @@
+import { html, type Html, type HtmlValue } from './html';
+import { renderNotice, renderPill, renderText } from './page';
+import type { ReportContent } from './reportContent';
+import { RESULT_TONES } from './reportStyles';
+import type { ChecklistItem } from '../../domain/checklistItem';
+import { groupBy } from '../../domain/collections';
+import type { Photo } from '../../domain/photo';
+import { formatDate, formatList, joinParts } from '../../i18n/format';
+import { t } from '../../i18n/translate';
+
+// These limits keep the summary on the first page. The checklist has every item in full.
+const MAX_SUMMARIZED_ITEMS = 6;
+const MAX_SUMMARIZED_NOTE_LENGTH = 160;
+
+// In CSS pixels. Photos share one height, so portrait and landscape ones line up.
+const PHOTO_HEIGHT = 150;
+const MIN_FIGURE_WIDTH = 112;
+
+interface NumberedItem extends ChecklistItem {
+  number: number;
+}
+
+function numberItems(items: readonly ChecklistItem[]): NumberedItem[] {
+  return items.map((item, itemIndex) => ({ ...item, number: itemIndex + 1 }));
+}
+
+function renderFailedItem({ number, text, note }: NumberedItem): Html {
+  const shortNote = note !== null && note.length <= MAX_SUMMARIZED_NOTE_LENGTH ? note : null;
+  return html`<li>${number}. <bdi>${joinParts([text, shortNote], ': ')}</bdi></li>`;
+}
+
+export function renderFailedItems(items: readonly ChecklistItem[]): HtmlValue {
+  const failedItems = numberItems(items).filter((item) => item.result === 'fail');
+  if (failedItems.length === 0) return null;
+
+  const otherNumbers = failedItems.slice(MAX_SUMMARIZED_ITEMS).map(({ number }) => String(number));
+  const otherItems = t('report.moreFailedItems', {
+    count: otherNumbers.length,
+    numbers: formatList(otherNumbers),
+  });
+  const summary = html`<ol>
+      ${failedItems.slice(0, MAX_SUMMARIZED_ITEMS).map(renderFailedItem)}
+    </ol>
+    ${otherNumbers.length > 0 && renderText(otherItems)}`;
+  return renderNotice(t('report.failedItems', { count: failedItems.length }), summary, 'danger');
+}
+
+function renderPhoto(photo: Photo, number: string, content: ReportContent): Html {
+  const base64 = content.base64ByPhotoId.get(photo.id);
+  const name = t('report.checklist.photo', { number });
+  const takenAt = formatDate(photo.takenAt, content.property.region, 'withTime');
+  const width = Math.max(MIN_FIGURE_WIDTH, Math.round((PHOTO_HEIGHT * photo.width) / photo.height));
+  const image =
+    base64 === undefined
+      ? html`<p class="photo-placeholder neutral">${t('report.checklist.photoMissing')}</p>`
+      : html`<img alt="${name}" src="data:image/jpeg;base64,${base64}" />`;
+  return html`<figure style="width: ${width}px">
+    <div style="height: ${PHOTO_HEIGHT}px">${image}</div>
+    <figcaption><span class="strong">${name}</span> <time>${takenAt}</time></figcaption>
+  </figure>`;
+}
+
+function renderItem(item: NumberedItem, photos: readonly Photo[], content: ReportContent): Html {
+  const result = item.result ?? 'unanswered';
+  const figures = photos.map((photo, photoIndex) =>
+    renderPhoto(photo, `${item.number}.${photoIndex + 1}`, content),
+  );
+  return html`<li class="item">
+    <div class="item-columns">
+      <p>${item.number}</p>
+      <div>
+        ${renderText(item.text)}
+        ${item.note !== null && html`<div class="secondary">${renderText(item.note)}</div>`}
+      </div>
+      <p>${renderPill(t(`labels.itemResult.${result}`), RESULT_TONES[result])}</p>
+    </div>
+    ${figures.length > 0 && html`<div class="photos">${figures}</div>`}
+  </li>`;
+}
+
+/** A list laid out as a table, because WebKit splits real table rows between pages. */
+export function renderChecklist(content: ReportContent): Html {
+  if (content.items.length === 0) {
+    return html`<section class="secondary">${t('report.checklist.empty')}</section>`;
+  }
+  const photosByItemId = groupBy(content.photos, (photo) => photo.itemId);
+  const rows = numberItems(content.items).map((item) =>
+    renderItem(item, photosByItemId.get(item.id) ?? [], content),
+  );
+  return html`<section>
+    <div class="item item-columns label">
+      <p>${t('report.checklist.number')}</p>
+      <p>${t('report.checklist.check')}</p>
+      <p>${t('report.checklist.result')}</p>
+    </div>
+    <ol>
+      ${rows}
+    </ol>
+  </section>`;
+}

@@ -1,0 +1,27 @@
+import { printDocument } from './printDocument';
+import { renderReport } from './renderReport';
+import { readReportContent } from './reportContent';
+import type { SharedFile } from '../../device/documents';
+import { createFileName } from '../../domain/fileNames';
+import { joinParts } from '../../i18n/format';
+import { getInspectionName } from '../../i18n/names';
+import type { Services } from '../services';
+
+/** Prints `Gas safety - Alder House Flat 2 - 2027-01-09.pdf` from the stored record. */
+export async function createReportFile(
+  services: Services,
+  inspectionId: string,
+): Promise<SharedFile> {
+  const content = await readReportContent(services, inspectionId);
+  const { inspection, property, unitLabel } = content;
+  const nameParts = [
+    getInspectionName(inspection, property.region),
+    joinParts([property.name, unitLabel], ' '),
+    inspection.inspectionDate,
+  ];
+  return printDocument(services.device, {
+    page: renderReport(content),
+    region: property.region,
+    fileName: createFileName(nameParts, 'pdf'),
+  });
+}
