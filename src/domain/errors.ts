@@ -14,6 +14,7 @@ export type AppErrorCode =
   | 'printFailed'
   | 'linkUnsupported'
   | 'archiveTooLarge'
+  | 'backupUnverified'
   | 'backupUnreadable';
 
 interface AppErrorOptions extends ErrorOptions {

@@ -18,7 +18,10 @@ export interface IncomingFile extends StoredFile {
 }
 
 /** Never rejects: a file that remains is an orphan. */
-async function deleteStoredFiles(device: Device, files: readonly StoredFile[]): Promise<void> {
+export async function deleteStoredFiles(
+  device: Device,
+  files: readonly StoredFile[],
+): Promise<void> {
   try {
     for (const file of files) {
       await device.fileSystem.deleteFile(getStoredFileUri(device.fileSystem, file));

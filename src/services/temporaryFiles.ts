@@ -28,7 +28,7 @@ export async function reserveExportFile(
 
 /** Detects a short write, which Android does not report. */
 export async function verifyFileSize(
-  { fileSystem }: Device,
+  { fileSystem }: Pick<Device, 'fileSystem'>,
   uri: string,
   expectedByteCount: number,
 ): Promise<void> {
@@ -42,10 +42,28 @@ export async function verifyFileSize(
 }
 
 /** Never rejects: files that remain are deleted at the next launch. */
-export async function deleteTemporaryFiles(device: Device): Promise<void> {
+export async function deleteTemporaryDirectory(device: Device, uri: string): Promise<void> {
   try {
-    await device.fileSystem.deleteDirectory(getTemporaryRootUri(device));
+    await device.fileSystem.deleteDirectory(uri);
   } catch (error) {
-    device.system.logError('Failed to delete temporary files', error);
+    device.system.logError(`Failed to delete temporary files: uri=${uri}`, error);
   }
+}
+
+/** Gives `task` an empty directory, and deletes it however the task ends. */
+export async function withTemporaryDirectory<Result>(
+  device: Device,
+  task: (directoryUri: string) => Promise<Result>,
+): Promise<Result> {
+  const directoryUri = await createTemporaryDirectory(device);
+  try {
+    return await task(directoryUri);
+  } finally {
+    await deleteTemporaryDirectory(device, directoryUri);
+  }
+}
+
+/** Never rejects. */
+export function deleteTemporaryFiles(device: Device): Promise<void> {
+  return deleteTemporaryDirectory(device, getTemporaryRootUri(device));
 }

@@ -63,6 +63,10 @@ export const errors = {
     title: 'Too much for one file',
     message: '{{cause}}',
   },
+  backupUnverified: {
+    title: 'The backup failed its check',
+    message: '{{cause}} It wasn’t kept. Check that your phone has free space, then try again.',
+  },
   backupUnreadable: {
     title: "This backup can't be read",
     message: '{{cause}} Nothing on this phone has changed.',

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { BACKUP_ICONS } from './backupIcons';
+import { useSettings } from '../../hooks/useSettings';
+import { formatDate } from '../../i18n/format';
+import { t } from '../../i18n/translate';
+import { RowCard } from '../common/Card';
+import { Row } from '../common/Row';
+
+/** The backup and restore card in Settings. `children` are further rows of the same card. */
+export function BackupRows({ children }: PropsWithChildren): ReactElement {
+  const navigation = useNavigation();
+  const { region, lastFullBackupAt } = useSettings();
+
+  return (
+    <RowCard>
+      <Row
+        icon={BACKUP_ICONS.full}
+        title={t('backup.rows.full')}
+        subtitle={
+          lastFullBackupAt === null
+            ? t('backup.rows.fullNeverSaved')
+            : t('backup.rows.fullLastSaved', { date: formatDate(lastFullBackupAt, region) })
+        }
+        onPress={() => navigation.navigate('Backup', { kind: 'full' })}
+      />
+      <Row
+        icon={BACKUP_ICONS.light}
+        title={t('backup.rows.light')}
+        subtitle={t('backup.rows.lightHint')}
+        onPress={() => navigation.navigate('Backup', { kind: 'light' })}
+      />
+      <Row
+        icon="backup-restore"
+        title={t('backup.rows.restore')}
+        subtitle={t('backup.rows.restoreHint')}
+        onPress={() => navigation.navigate('Restore')}
+      />
+      {children}
+    </RowCard>
+  );
+}

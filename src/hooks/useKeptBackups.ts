@@ -1,0 +1,14 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useWrite } from './useWrite';
+import { useDevice } from '../providers/servicesContext';
+import { type KeptBackup, listKeptBackups } from '../services/backup/keptBackups';
+
+export function useKeptBackups(): UseQueryResult<KeptBackup[]> {
+  const { fileSystem } = useDevice();
+  return useQuery({ queryKey: ['keptBackups'], queryFn: () => listKeptBackups(fileSystem) });
+}
+
+export function useDeleteKeptBackup(): (backup: KeptBackup) => Promise<void> {
+  return useWrite(({ device }, { file }: KeptBackup) => device.fileSystem.deleteFile(file.uri));
+}
