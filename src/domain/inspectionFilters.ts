@@ -18,16 +18,17 @@ export function hasActiveFilter({ status, type, propertyId }: InspectionFilters)
   return status !== 'all' || type !== 'all' || propertyId !== null;
 }
 
+/** True for a current inspection that is overdue or expiring, whatever its badge says. */
+export function isDue({ isCurrent, dateStatus }: InspectionEntry): boolean {
+  return isCurrent && (dateStatus === 'overdue' || dateStatus === 'expiring');
+}
+
 function matchesStatus(inspection: InspectionEntry, status: StatusFilter): boolean {
   switch (status) {
     case 'all':
       return true;
     case 'attention':
-      return (
-        matchesStatus(inspection, 'overdue') ||
-        matchesStatus(inspection, 'expiring') ||
-        matchesStatus(inspection, 'failed')
-      );
+      return isDue(inspection) || inspection.status === 'failed';
     // These two go by date alone, so they include drafts and failed inspections.
     case 'overdue':
     case 'expiring':

@@ -1,5 +1,5 @@
 import { groupBy } from './collections';
-import { sortByExpiry } from './inspectionFilters';
+import { isDue, sortByExpiry } from './inspectionFilters';
 import { INSPECTION_TYPES } from './inspectionType';
 import type { InspectionEntry, Portfolio, PropertyEntry } from './portfolio';
 import { REGIONS } from './region';
@@ -79,7 +79,7 @@ function indexInspections(inspections: readonly InspectionEntry[]): SearchIndexE
       inspection.inspectorName,
       inspection.inspectorCompany,
       statusNames[inspection.status],
-      inspection.isCurrent && inspection.dateStatus === 'overdue' ? statusNames.overdue : null,
+      isDue(inspection) ? statusNames[inspection.dateStatus] : null,
     ]),
   );
 }

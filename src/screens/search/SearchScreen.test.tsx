@@ -1,0 +1,81 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
+import { renderApp } from '../../../test/renderApp';
+import { enterText, pressButton } from '../../../test/userActions';
+
+async function openSearch() {
+  await renderApp({
+    properties: [buildProperty({ addressLine1: '14 Alder Road' })],
+    units: [buildUnit({ tenantName: 'SIÂN O’Brien' })],
+    inspections: [
+      buildInspection({ id: 'gas', inspectorName: 'Jo Alderton' }),
+      buildInspection({ id: 'eicr', type: 'eicr', inspectorName: 'Sam Hale' }),
+    ],
+  });
+  await pressButton('Search properties, inspections, people');
+}
+
+test('shows a prompt before anything is typed', async () => {
+  await openSearch();
+
+  expect(screen.getByText('Find any record')).toBeOnTheScreen();
+});
+
+test('groups the results by kind', async () => {
+  await openSearch();
+
+  await enterText('Search', 'alder');
+
+  expect(screen.getAllByRole('heading').map((heading) => heading.props.children)).toEqual([
+    'Properties',
+    'Units',
+    'Inspections',
+    'Inspectors',
+  ]);
+});
+
+test.each(['sian', "o'brien"])('finds the tenant SIÂN O’Brien by "%s"', async (searchText) => {
+  await openSearch();
+
+  await enterText('Search', searchText);
+
+  expect(screen.getByText('SIÂN O’Brien')).toBeOnTheScreen();
+});
+
+test('shows "No results" for "%"', async () => {
+  await openSearch();
+
+  await enterText('Search', '%');
+
+  expect(screen.getByText('No results')).toBeOnTheScreen();
+});
+
+test('returns to the prompt when the text is cleared', async () => {
+  await openSearch();
+  await enterText('Search', 'alder');
+
+  await pressButton('Clear search');
+
+  expect(screen.getByText('Find any record')).toBeOnTheScreen();
+});
+
+test('lists only the inspections of the chosen inspector', async () => {
+  await openSearch();
+  await enterText('Search', 'alder');
+
+  await pressButton('1 inspection');
+
+  expect(screen.getByText('Gas safety')).toBeOnTheScreen();
+  expect(screen.queryByText('EICR')).not.toBeOnTheScreen();
+});
+
+test('returns from an inspector to all results', async () => {
+  await openSearch();
+  await enterText('Search', 'alder');
+  await pressButton('1 inspection');
+
+  await pressButton('Back to all results');
+
+  expect(screen.getByText('EICR')).toBeOnTheScreen();
+});
