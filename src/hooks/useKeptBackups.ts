@@ -2,6 +2,11 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useWrite } from './useWrite';
 import { useDevice } from '../providers/servicesContext';
+import {
+  type BackupRequest,
+  createBackup,
+  type CreatedBackup,
+} from '../services/backup/createBackup';
 import { type KeptBackup, listKeptBackups } from '../services/backup/keptBackups';
 
 export function useKeptBackups(): UseQueryResult<KeptBackup[]> {
@@ -11,4 +16,8 @@ export function useKeptBackups(): UseQueryResult<KeptBackup[]> {
 
 export function useDeleteKeptBackup(): (backup: KeptBackup) => Promise<void> {
   return useWrite(({ device }, { file }: KeptBackup) => device.fileSystem.deleteFile(file.uri));
+}
+
+export function useCreateBackup(): (request: BackupRequest) => Promise<CreatedBackup> {
+  return useWrite(createBackup);
 }

@@ -6,6 +6,7 @@ import type { Device } from '../device/device';
 import type { Db } from '../storage/database';
 import {
   getStoredDirectoryUri,
+  getStoredFilePath,
   getStoredFileUri,
   listStoredFiles,
   STORED_FILE_DIRECTORIES,
@@ -22,12 +23,12 @@ export async function deleteStoredFiles(
   device: Device,
   files: readonly StoredFile[],
 ): Promise<void> {
-  try {
-    for (const file of files) {
+  for (const file of files) {
+    try {
       await device.fileSystem.deleteFile(getStoredFileUri(device.fileSystem, file));
+    } catch (error) {
+      device.system.logError(`Failed to delete file: path=${getStoredFilePath(file)}`, error);
     }
-  } catch (error) {
-    device.system.logError(`Failed to delete stored files: fileCount=${files.length}`, error);
   }
 }
 
@@ -70,16 +71,14 @@ export function deleteWithFiles(
 
 async function findOrphanFiles({ device, database }: Services): Promise<StoredFile[]> {
   const referencedFiles = await database.read((db) => listStoredFiles(db));
-  const referencedPaths = new Set(
-    referencedFiles.map(({ directory, fileName }) => `${directory}/${fileName}`),
-  );
+  const referencedPaths = new Set(referencedFiles.map(getStoredFilePath));
   const orphanFiles: StoredFile[] = [];
   for (const directory of STORED_FILE_DIRECTORIES) {
     const directoryUri = getStoredDirectoryUri(device.fileSystem, directory);
     await device.fileSystem.createDirectory(directoryUri);
     for (const fileName of await device.fileSystem.listFileNames(directoryUri)) {
-      if (!referencedPaths.has(`${directory}/${fileName}`))
-        orphanFiles.push({ directory, fileName });
+      const file = { directory, fileName };
+      if (!referencedPaths.has(getStoredFilePath(file))) orphanFiles.push(file);
     }
   }
   return orphanFiles;

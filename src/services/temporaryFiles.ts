@@ -41,6 +41,21 @@ export async function verifyFileSize(
   }
 }
 
+/** Creates a file with this content, and rejects after a short write. */
+export async function writeFileBytes(
+  device: Device,
+  uri: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  const writer = await device.fileSystem.openWriter(uri);
+  try {
+    await writer.write(bytes);
+  } finally {
+    await writer.close();
+  }
+  await verifyFileSize(device, uri, bytes.length);
+}
+
 /** Never rejects: files that remain are deleted at the next launch. */
 export async function deleteTemporaryDirectory(device: Device, uri: string): Promise<void> {
   try {

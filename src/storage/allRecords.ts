@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from './database';
 import { insertRows } from './insertRows';
@@ -13,6 +14,7 @@ import {
   templates,
   units,
 } from './schema';
+import type { RecordCounts } from '../domain/backup/backupSummary';
 import type { Records } from '../domain/records';
 
 export async function readAllRecords(db: Db): Promise<Records> {
@@ -45,4 +47,19 @@ export async function replaceAllRecords(db: Db, records: Records): Promise<void>
   await insertRows(db, attachments, records.attachments);
   await insertRows(db, deliveries, records.deliveries);
   await saveLandlord(db, records.landlord);
+}
+
+async function countRows(db: Db, table: SQLiteTable): Promise<number> {
+  const [row] = await db.select({ rowCount: count() }).from(table);
+  return row?.rowCount ?? 0;
+}
+
+export async function readRecordCounts(db: Db): Promise<RecordCounts> {
+  return {
+    properties: await countRows(db, properties),
+    units: await countRows(db, units),
+    inspections: await countRows(db, inspections),
+    photos: await countRows(db, photos),
+    attachments: await countRows(db, attachments),
+  };
 }

@@ -36,6 +36,20 @@ export function getStoredFileUri(fileSystem: FileSystem, file: StoredFile): stri
   return joinUri(fileSystem.documentDirectoryUri, file.directory, file.fileName);
 }
 
+/** The path under the document directory, and in a backup: `photos/a.jpg`. */
+export function getStoredFilePath({ directory, fileName }: StoredFile): string {
+  return `${directory}/${fileName}`;
+}
+
+/** Lists the files that these rows refer to. */
+export function listFilesOfRows(
+  rows: Record<StoredFileDirectory, readonly { fileName: string }[]>,
+): StoredFile[] {
+  return STORED_FILE_DIRECTORIES.flatMap((directory) =>
+    rows[directory].map(({ fileName }) => ({ directory, fileName })),
+  );
+}
+
 /** Lists the files that rows refer to: those in `scope`, or else all. */
 export async function listStoredFiles(db: Db, scope?: RecordScope): Promise<StoredFile[]> {
   const condition = scope && eq(SCOPE_COLUMNS[scope.kind], scope.id);
@@ -51,8 +65,5 @@ export async function listStoredFiles(db: Db, scope?: RecordScope): Promise<Stor
     .innerJoin(inspections, eq(inspections.id, attachments.inspectionId))
     .where(condition);
 
-  return [
-    ...photoRows.map(({ fileName }): StoredFile => ({ directory: 'photos', fileName })),
-    ...attachmentRows.map(({ fileName }): StoredFile => ({ directory: 'attachments', fileName })),
-  ];
+  return listFilesOfRows({ photos: photoRows, attachments: attachmentRows });
 }

@@ -45,7 +45,6 @@ export const backup = {
         message: 'Your records and settings. Photos and attachments need a full backup.',
       },
     },
-    included: 'Included',
     replacesKept: 'It replaces the backup from {{date}} that is kept on this phone.',
     privacy: 'The file holds tenants’ details and has no password, so keep it somewhere private.',
     readyTitle: 'Your backup is ready',
@@ -54,7 +53,7 @@ export const backup = {
     savedMessage: 'To move to a new phone, install Certday there and restore this file.',
     missingFiles_one: '{{count}} file isn’t in this backup',
     missingFiles_other: '{{count}} files aren’t in this backup',
-    missingFilesHint: 'Some photos or attachments were already missing from this phone.',
+    missingFilesHint: 'Some photos or attachments weren’t on the phone when it was made.',
   },
   savedQuestion: {
     title: 'Did you save it off this phone?',
@@ -88,12 +87,19 @@ export const backup = {
     replacesMessage: 'Anything that isn’t in the backup will be gone.',
     backUpFirst: 'Back up this phone first',
     action: 'Restore',
-    confirmTitle: 'Replace everything on this phone?',
-    confirmMessage:
-      'Your {{list}}, templates and settings will be replaced by the backup from {{date}}. It can’t be undone.',
-    confirmMessageEmpty:
-      'This phone has no properties. Its templates and settings will be replaced by the backup from {{date}}.',
-    confirm: 'Replace and restore',
+    confirm: {
+      title: 'Replace everything on this phone?',
+      message:
+        'Your {{records}}, templates and settings will be replaced by the backup from {{date}}. It can’t be undone.',
+      records: 'records',
+      action: 'Replace and restore',
+    },
+    confirmEmpty: {
+      title: 'Restore this backup?',
+      message: 'This phone will have the records, templates and settings from {{date}}.',
+      action: 'Restore backup',
+    },
+    cancelled: 'Restore cancelled. Nothing has changed.',
     done: 'Backup restored',
     doneWithoutSettings: 'Records restored, but not your settings. Please check them.',
     permissionTitle: 'Allow reminders on this phone?',

@@ -1,8 +1,10 @@
 // The backups that stay on the phone, in `backups/` under the document directory.
+import type { Device } from '../../device/device';
 import type { SharedFile } from '../../device/documents';
 import { type FileSystem, joinUri } from '../../device/fileSystem';
 import {
   type BackupIdentity,
+  type BackupKind,
   formatBackupFileName,
   parseBackupFileName,
 } from '../../domain/backup/backupFileName';
@@ -55,4 +57,21 @@ export async function keepBackup(
   const file = getBackupFile(fileSystem, name);
   await fileSystem.moveFile(archiveUri, file.uri);
   return file;
+}
+
+/** Deletes the other backups of this kind. Never rejects: one that remains is still listed. */
+export async function deleteReplacedBackups(
+  { fileSystem, system }: Device,
+  kind: BackupKind,
+  newestFile: SharedFile,
+): Promise<void> {
+  try {
+    for (const backup of await listKeptBackups(fileSystem)) {
+      if (backup.kind === kind && backup.file.name !== newestFile.name) {
+        await fileSystem.deleteFile(backup.file.uri);
+      }
+    }
+  } catch (error) {
+    system.logError(`Failed to delete replaced backups: kind=${kind}`, error);
+  }
 }
