@@ -21,3 +21,16 @@ export function findUnitEntry(portfolio: Portfolio, unitId: string): UnitEntry |
     coveringInspections: property.inspections.filter(isCoveringAllUnits),
   };
 }
+
+/** The current, complete records of the unit and of its whole property, shared areas included. */
+export function listTenantCertificates(unit: UnitEntry): InspectionEntry[] {
+  return unit.property.inspections.filter(
+    ({ isCurrent, state, unitId }) =>
+      isCurrent && state === 'complete' && (unitId === null || unitId === unit.id),
+  );
+}
+
+/** Other types are opt-in: a periodic report describes how the previous tenant lived. */
+export function isSentToNewTenantByDefault({ type, dateStatus }: InspectionEntry): boolean {
+  return (type === 'gas' || type === 'eicr') && dateStatus !== 'overdue';
+}

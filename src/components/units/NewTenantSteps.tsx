@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { TenantCertificates } from './TenantCertificates';
 import type { UnitEntry } from '../../domain/unitEntry';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n/translate';
@@ -35,6 +36,9 @@ export function NewTenantSteps({ unit, header }: NewTenantStepsProps): ReactElem
           title={title}
           message={t('units.newTenant.nextSteps')}
         />
+        <Section title={t('units.newTenant.certificates')}>
+          <TenantCertificates unit={unit} />
+        </Section>
         <Section title={t('units.newTenant.alarms')}>
           <RowCard>
             <Row

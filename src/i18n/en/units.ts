@@ -43,7 +43,7 @@ export const units = {
     send_one: 'Email {{count}} certificate',
     send_other: 'Email {{count}} certificates',
     noCertificatesTitle: 'No certificates to send',
-    noCertificatesMessage: 'This unit has no current, complete record yet.',
+    noCertificatesMessage: 'File the ones you already have.',
     noEmailTitle: 'Add an email address to send them',
     noEmailMessage: 'Or hand over copies, and log that on each inspection.',
     alarms: 'Test the alarms',
