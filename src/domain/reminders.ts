@@ -1,7 +1,7 @@
 import { addDays, type CalendarDate, compareDates, toCalendarDate, toLocalTime } from './dates';
 
-const REMINDER_OFFSETS_DAYS = [30, 14, 7];
-const REMINDER_HOUR = 9;
+export const REMINDER_OFFSETS_DAYS = [30, 14, 7];
+export const REMINDER_HOUR = 9;
 
 // iOS keeps only the last 64 pending requests.
 const MAX_PENDING_REMINDERS = 60;
