@@ -1,0 +1,17 @@
+import type { Services } from './services';
+import type { Region } from '../domain/region';
+import { markOnboardingComplete, updateSettings } from '../storage/settingsStore';
+
+export interface OnboardingAnswers {
+  region: Region;
+  shouldRequestPermission: boolean;
+}
+
+export async function completeOnboarding(
+  { device }: Services,
+  { region, shouldRequestPermission }: OnboardingAnswers,
+): Promise<void> {
+  if (shouldRequestPermission) await device.reminderScheduler.requestPermission();
+  await updateSettings(device, { region });
+  await markOnboardingComplete(device);
+}
