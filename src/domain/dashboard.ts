@@ -2,6 +2,7 @@ import { listMissingRecords, type PropertyMissingRecords } from './coverage';
 import { compareDates } from './dates';
 import { filterInspections, sortByExpiry } from './inspectionFilters';
 import type { InspectionEntry, Portfolio } from './portfolio';
+import { type DueCopy, listDueCopies } from './tenantCopies';
 import { type ExpiryMonth, listExpiryMonths } from './upcomingExpiries';
 
 export const TILE_STATUSES = ['overdue', 'expiring', 'all'] as const;
@@ -17,6 +18,7 @@ export interface DashboardSummary {
   /** The most recently edited first. */
   drafts: InspectionEntry[];
   missingRecords: PropertyMissingRecords[];
+  dueCopies: DueCopy[];
   expiryMonths: ExpiryMonth[];
 }
 
@@ -43,6 +45,7 @@ export function createDashboardSummary(portfolio: Portfolio): DashboardSummary {
       compareDates(second.updatedAt, first.updatedAt),
     ),
     missingRecords,
+    dueCopies: listDueCopies(portfolio),
     expiryMonths: listExpiryMonths(portfolio),
   };
 }

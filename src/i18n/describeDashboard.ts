@@ -11,11 +11,13 @@ const MAX_NAMED_UNITS = 2;
 export function getHeadline(summary: DashboardSummary): string {
   const attentionCount = summary.attentionInspections.length;
   const missingCount = summary.missingRecords.flatMap(({ records }) => records).length;
+  const dueCopyCount = summary.dueCopies.length;
 
   if (!summary.hasProperties) return t('dashboard.headline.welcome');
   if (!summary.hasInspections) return t('dashboard.headline.noInspections');
   if (attentionCount > 0) return t('dashboard.headline.attention', { count: attentionCount });
   if (missingCount > 0) return t('dashboard.headline.missing', { count: missingCount });
+  if (dueCopyCount > 0) return t('dashboard.headline.copies', { count: dueCopyCount });
   return summary.isEverythingInDate
     ? t('dashboard.headline.inDate')
     : t('dashboard.headline.noCurrentRecords');

@@ -6,6 +6,7 @@ import { MissingRecordsRow } from './MissingRecordsRow';
 import type { DashboardSummary } from '../../domain/dashboard';
 import { useOpenInspectionList } from '../../hooks/useOpenInspectionList';
 import { t } from '../../i18n/translate';
+import { DueCopyRow } from '../deliveries/DueCopyRow';
 import { InspectionRow } from '../inspections/InspectionRow';
 
 const MAX_ATTENTION_ROW_COUNT = 5;
@@ -35,6 +36,12 @@ export function TaskSections({ summary }: { summary: DashboardSummary }): ReactE
         maxRowCount={MAX_ROW_COUNT}
         renderRow={(draft) => <DraftRow key={draft.id} draft={draft} />}
         onSeeAll={() => openInspectionList('draft')}
+      />
+      <CappedSection
+        title={t('dashboard.copies')}
+        items={summary.dueCopies}
+        maxRowCount={MAX_ROW_COUNT}
+        renderRow={(dueCopy) => <DueCopyRow key={dueCopy.inspection.id} dueCopy={dueCopy} />}
       />
     </>
   );

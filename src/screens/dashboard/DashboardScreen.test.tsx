@@ -49,7 +49,9 @@ describe('attention list', () => {
       }),
     );
 
-    expect(screen.getByRole('button', { name: /Failed/ })).toHaveTextContent(/Repairs due by 17 Jan 2027/);
+    expect(screen.getByRole('button', { name: /Failed/ })).toHaveTextContent(
+      /Repairs due by 17 Jan 2027/,
+    );
   });
 
   describe('with seven overdue inspections', () => {
@@ -144,6 +146,17 @@ describe('headline', () => {
 
     expect(screen.getByRole('heading', { name: '2 records are missing' })).toBeOnTheScreen();
     expect(screen.queryByText(/in date|Nothing expires/)).not.toBeOnTheScreen();
+  });
+
+  test('counts the tenant copies that are due, and lists them', async () => {
+    await renderApp({
+      properties: [buildProperty({ requiredTypes: [] })],
+      units: [buildUnit({ tenantName: 'Priya Nair' })],
+      inspections: [buildInspection({ inspectionDate: '2027-01-04' })],
+    });
+
+    expect(screen.getByRole('heading', { name: '1 tenant copy is due' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Tenant copies due' })).toBeOnTheScreen();
   });
 
   test('asks for a first record when a property has no inspection', async () => {

@@ -1,5 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 
+import { BackupReminderRow } from '../../components/backup/BackupReminderRow';
 import { QueryFallback } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { CountTiles } from '../../components/dashboard/CountTiles';
@@ -34,6 +35,7 @@ export function DashboardScreen(): ReactElement {
         {summary.isEverythingInDate && <InDateBanner months={summary.expiryMonths} />}
         <TaskSections summary={summary} />
         <ExpiryChart months={summary.expiryMonths} />
+        <BackupReminderRow portfolio={portfolio} />
       </ScrollContent>
     </Screen>
   );
