@@ -1,16 +1,28 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { InspectionRecord } from '../domain/records';
 import { useServices } from '../providers/servicesContext';
 import { findInspectionRecord } from '../storage/readModels';
 
+const RECORD_KEY = 'inspection';
+
 /** The data is null when the inspection does not exist. Unchanged rows keep their identity. */
 export function useInspectionRecord(inspectionId: string): UseQueryResult<InspectionRecord | null> {
   const { database } = useServices();
   return useQuery({
-    queryKey: ['inspection', inspectionId],
+    queryKey: [RECORD_KEY, inspectionId],
     queryFn: () => database.read((db) => findInspectionRecord(db, inspectionId)),
     // A form must never start from a cached copy that a later write has outdated.
     gcTime: 0,
+    // A screen below the editor renders when it returns to the front, not on each autosave.
+    notifyOnChangeProps: useIsFocused() ? undefined : [],
   });
+}
+
+export async function refreshInspectionRecord(
+  queryClient: QueryClient,
+  inspectionId: string,
+): Promise<void> {
+  await queryClient.refetchQueries({ queryKey: [RECORD_KEY, inspectionId], exact: true });
 }

@@ -1,8 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useWrite } from './useWrite';
 import type { ChecklistTemplate } from '../domain/template';
 import { useServices } from '../providers/servicesContext';
-import { listStoredTemplates } from '../storage/templateRepository';
+import { deleteTemplate, listStoredTemplates, saveTemplate } from '../storage/templateRepository';
 
 /** Pass the data to `resolveTemplate`. */
 export function useStoredTemplates(): UseQueryResult<ChecklistTemplate[]> {
@@ -13,4 +14,16 @@ export function useStoredTemplates(): UseQueryResult<ChecklistTemplate[]> {
     // An editor must never start from a cached copy that a restore has outdated.
     gcTime: 0,
   });
+}
+
+export function useSaveTemplate(): (template: ChecklistTemplate) => Promise<void> {
+  return useWrite(({ database }, template: ChecklistTemplate) =>
+    database.write((db) => saveTemplate(db, template)),
+  );
+}
+
+export function useResetTemplate(): (template: ChecklistTemplate) => Promise<void> {
+  return useWrite(({ database }, template: ChecklistTemplate) =>
+    database.write((db) => deleteTemplate(db, template)),
+  );
 }

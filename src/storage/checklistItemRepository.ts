@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { insertRows } from './insertRows';
-import { checklistItems } from './schema';
+import { checklistItems, photos } from './schema';
+import type { StoredFile } from './storedFiles';
 import type { ChecklistItem } from '../domain/checklistItem';
 
 export async function listChecklistItems(db: Db, inspectionId: string): Promise<ChecklistItem[]> {
@@ -15,4 +16,23 @@ export async function listChecklistItems(db: Db, inspectionId: string): Promise<
 
 export async function insertChecklistItems(db: Db, items: ChecklistItem[]): Promise<void> {
   await insertRows(db, checklistItems, items);
+}
+
+export async function updateChecklistItems(db: Db, items: ChecklistItem[]): Promise<void> {
+  for (const { id, order, text, result, note } of items) {
+    await db
+      .update(checklistItems)
+      .set({ order, text, result, note })
+      .where(eq(checklistItems.id, id));
+  }
+}
+
+/** Returns the files of the photo rows that went with the item. */
+export async function deleteChecklistItemRow(db: Db, id: string): Promise<StoredFile[]> {
+  const photoRows = await db
+    .select({ fileName: photos.fileName })
+    .from(photos)
+    .where(eq(photos.itemId, id));
+  await db.delete(checklistItems).where(eq(checklistItems.id, id));
+  return photoRows.map(({ fileName }) => ({ directory: 'photos', fileName }));
 }

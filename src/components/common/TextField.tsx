@@ -19,6 +19,7 @@ type InputProps = Pick<
   | 'onSubmitEditing'
   | 'placeholder'
   | 'returnKeyType'
+  | 'submitBehavior'
 >;
 
 export interface TextFieldProps extends FieldProps, InputProps {

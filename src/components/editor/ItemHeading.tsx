@@ -1,0 +1,45 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChecklistItem } from '../../domain/checklistItem';
+import { radius, spacing } from '../../theme/metrics';
+import { useTheme } from '../../theme/theme';
+import { Text } from '../common/Text';
+import { RESULT_APPEARANCES } from '../inspections/appearance';
+
+interface ItemHeadingProps extends PropsWithChildren {
+  item: ChecklistItem;
+  index: number;
+}
+
+/** An item's number in the color of its result, its text, and then `children`. */
+export function ItemHeading({ item, index, children }: ItemHeadingProps): ReactElement {
+  const { tone } = RESULT_APPEARANCES[item.result ?? 'unanswered'];
+  const { tint } = useTheme().colors.tones[tone];
+  return (
+    <View style={styles.heading}>
+      <View style={[styles.number, { backgroundColor: tint }]}>
+        <Text variant="label" color={tone}>
+          {index + 1}
+        </Text>
+      </View>
+      <Text variant="rowTitle" role="heading" style={styles.text}>
+        {item.text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  number: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 28,
+    minHeight: 28,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
+  },
+  text: { flex: 1 },
+});

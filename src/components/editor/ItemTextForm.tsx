@@ -1,0 +1,47 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { itemTextSchema } from '../../domain/checklistItem';
+import { t } from '../../i18n/translate';
+import { Button } from '../common/Button';
+import { FormTextField } from '../common/FormTextField';
+
+const formSchema = z.object({ text: itemTextSchema });
+
+interface ItemTextFormProps {
+  initialText: string;
+  submitLabel: string;
+  onSubmit: (text: string) => void;
+}
+
+/** The content of the sheet that adds or renames an item. */
+export function ItemTextForm({
+  initialText,
+  submitLabel,
+  onSubmit,
+}: ItemTextFormProps): ReactElement {
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { text: initialText },
+  });
+  const submit = (): void => void handleSubmit(({ text }) => onSubmit(text))();
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="text"
+        label={t('editor.item.text')}
+        isInSheet
+        autoFocus
+        multiline
+        returnKeyType="done"
+        submitBehavior="submit"
+        onSubmitEditing={submit}
+      />
+      <Button label={submitLabel} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+// The Checklist and Details tabs of a complete inspection.
+import { memo, type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { ItemHeading } from './ItemHeading';
+import type { ChecklistItem } from '../../domain/checklistItem';
+import { groupBy } from '../../domain/collections';
+import type { Photo } from '../../domain/photo';
+import type { InspectionRecord } from '../../domain/records';
+import { useIncrementalCount } from '../../hooks/useIncrementalCount';
+import { formatDate } from '../../i18n/format';
+import { getRegistrationLabel } from '../../i18n/names';
+import { t } from '../../i18n/translate';
+import { Banner } from '../common/Banner';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { Pill } from '../common/Pill';
+import { ScrollContent } from '../common/Screen';
+import { Text } from '../common/Text';
+import { RESULT_APPEARANCES } from '../inspections/appearance';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+function ReadOnlyBanner(): ReactElement {
+  return (
+    <Banner
+      tone="primary"
+      icon="lock-outline"
+      title={t('editor.readOnly.title')}
+      message={t('editor.readOnly.message')}
+    />
+  );
+}
+
+interface ReadOnlyItemProps {
+  item: ChecklistItem;
+  index: number;
+  photos: Photo[] | undefined;
+}
+
+const ReadOnlyItem = memo(function ReadOnlyItem({ item, index, photos }: ReadOnlyItemProps) {
+  const result = item.result ?? 'unanswered';
+  return (
+    <Card>
+      <ItemHeading item={item} index={index}>
+        <Pill {...RESULT_APPEARANCES[result]} label={t(`labels.itemResult.${result}`)} />
+      </ItemHeading>
+      {item.note !== null && <Text color="textSecondary">{item.note}</Text>}
+      {photos && (
+        <PhotoStrip inspectionId={item.inspectionId} itemId={item.id} photos={photos} isReadOnly />
+      )}
+    </Card>
+  );
+});
+
+export function ReadOnlyChecklist({ record }: { record: InspectionRecord }): ReactElement {
+  const { items, photos } = record;
+  const renderedCount = useIncrementalCount(items.length);
+  const photosByItemId = useMemo(() => groupBy(photos, (photo) => photo.itemId), [photos]);
+  return (
+    <ScrollContent>
+      <ReadOnlyBanner />
+      {items.length === 0 && (
+        <EmptyState
+          icon="playlist-remove"
+          tone="neutral"
+          title={t('editor.emptyChecklist.readOnlyTitle')}
+          message={t('editor.emptyChecklist.readOnlyMessage')}
+        />
+      )}
+      {items.slice(0, renderedCount).map((item, index) => (
+        <ReadOnlyItem
+          key={item.id}
+          item={item}
+          index={index}
+          photos={photosByItemId.get(item.id)}
+        />
+      ))}
+    </ScrollContent>
+  );
+}
+
+function ReadOnlyField({ label, value }: { label: string; value: string | null }): ReactElement {
+  return (
+    <View>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <Text color={value === null ? 'textSecondary' : 'text'}>
+        {value ?? t('editor.notEntered')}
+      </Text>
+    </View>
+  );
+}
+
+export function ReadOnlyDetails({ record }: { record: InspectionRecord }): ReactElement {
+  const { inspection } = record;
+  const { inspectionDate, expiryDate, overallResult } = inspection;
+  const { region } = record.property;
+  return (
+    <ScrollContent>
+      <ReadOnlyBanner />
+      <Card>
+        <ReadOnlyField label={t('labels.field.inspector')} value={inspection.inspectorName} />
+        <ReadOnlyField label={t('labels.field.company')} value={inspection.inspectorCompany} />
+        <ReadOnlyField
+          label={getRegistrationLabel(inspection.type, region)}
+          value={inspection.inspectorRegNo}
+        />
+      </Card>
+      <Card>
+        <ReadOnlyField label={t('labels.field.certificateRef')} value={inspection.certificateRef} />
+        <ReadOnlyField
+          label={t('labels.field.inspectionDate')}
+          value={formatDate(inspectionDate, region)}
+        />
+        <ReadOnlyField
+          label={t('labels.field.expiryDate')}
+          value={expiryDate && formatDate(expiryDate, region)}
+        />
+        <ReadOnlyField
+          label={t('labels.field.overallResult')}
+          value={overallResult && t(`labels.overallResult.${overallResult}`)}
+        />
+        <ReadOnlyField label={t('labels.field.notes')} value={inspection.notes} />
+      </Card>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,44 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useSyncExternalStore } from 'react';
+
+import { t } from '../i18n/translate';
+import { useDialogs } from '../providers/dialogsContext';
+import type { DraftStore } from '../services/draftStore';
+
+/**
+ * Saves before the editor closes, and asks if anything would still be lost. Returns a function
+ * that turns the guard off.
+ */
+export function useDraftLeaveGuard(store: DraftStore, hasUnsavedStrokes: boolean): () => void {
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const isSaved = useSyncExternalStore(store.subscribe, () => store.getState().status === 'saved');
+  const canLeaveRef = useRef(false);
+  const isLeavingRef = useRef(false);
+
+  async function confirmLeaving(): Promise<boolean> {
+    const status = await store.save();
+    const isContentLost = status === 'invalid' || status === 'failed';
+    if (!isContentLost && !hasUnsavedStrokes) return true;
+    return dialogs.confirm({
+      title: t('common.discard.title'),
+      message: t(`editor.discard.${isContentLost ? status : 'signature'}`),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+      isDestructive: true,
+    });
+  }
+
+  async function leaveScreen(action: NavigationAction): Promise<void> {
+    if (isLeavingRef.current) return;
+    isLeavingRef.current = true;
+    if (canLeaveRef.current || (await confirmLeaving())) navigation.dispatch(action);
+    isLeavingRef.current = false;
+  }
+
+  usePreventRemove(!isSaved || hasUnsavedStrokes, ({ data }) => void leaveScreen(data.action));
+
+  return function allowLeaving() {
+    canLeaveRef.current = true;
+  };
+}

@@ -1,0 +1,62 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { refreshInspectionRecord } from './useInspectionRecord';
+import { useSyncReminders } from './useReminderStatus';
+import type { InspectionRecord } from '../domain/records';
+import { useServices } from '../providers/servicesContext';
+import { type DraftState, DraftStore } from '../services/draftStore';
+import type { RenewalNeighbors } from '../storage/renewalNeighbors';
+
+/** Creates the editor's store, which also saves when the screen or the app leaves the front. */
+export function useDraftStore(record: InspectionRecord, neighbors: RenewalNeighbors): DraftStore {
+  const services = useServices();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const queryClient = useQueryClient();
+  const syncReminders = useSyncReminders();
+  const signedAt = record.inspection.signature?.signedAt;
+  const limits = {
+    predecessorDate: neighbors.predecessor?.inspectionDate ?? null,
+    successorDate: neighbors.successorDate,
+    region: record.property.region,
+  };
+
+  const [store] = useState(
+    () =>
+      new DraftStore(services, record, limits, async ({ hasExpiryChanged }) => {
+        // Behind the editor, queries only turn stale. They refetch when their screen returns.
+        const refetchType = navigation.isFocused() ? 'none' : 'active';
+        await queryClient.invalidateQueries({ refetchType });
+        await refreshInspectionRecord(queryClient, record.inspection.id);
+        if (hasExpiryChanged) syncReminders();
+      }),
+  );
+
+  const reload = useEffectEvent(() => store.reload(record, limits));
+  useEffect(() => {
+    if (isFocused) reload();
+    else void store.save();
+  }, [store, isFocused]);
+
+  useEffect(() => store.setSignedAt(signedAt), [store, signedAt]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState !== 'active') void store.save();
+    });
+    return () => subscription.remove();
+  }, [store]);
+
+  return store;
+}
+
+/** Renders the caller only when that part of the state changes. */
+export function useDraftState<Key extends keyof DraftState>(
+  store: DraftStore,
+  key: Key,
+): DraftState[Key] {
+  return useSyncExternalStore(store.subscribe, () => store.getState()[key]);
+}

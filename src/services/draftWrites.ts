@@ -1,0 +1,33 @@
+import { deleteWithFiles } from './recordFiles';
+import type { Services } from './services';
+import type { ChecklistItem } from '../domain/checklistItem';
+import { type DraftChanges, isSignedContentChanged } from '../domain/draftContent';
+import type { InspectionDetails } from '../domain/inspection';
+import {
+  deleteChecklistItemRow,
+  insertChecklistItems,
+  updateChecklistItems,
+} from '../storage/checklistItemRepository';
+import { markContentEdited, updateInspection } from '../storage/inspectionRepository';
+
+export function writeDraftChanges(
+  { database }: Services,
+  inspectionId: string,
+  changes: DraftChanges,
+  signedDetails: InspectionDetails,
+): Promise<void> {
+  return database.write(async (db) => {
+    if (isSignedContentChanged(changes, signedDetails)) await markContentEdited(db, inspectionId);
+    await updateInspection(db, inspectionId, changes.details);
+    await insertChecklistItems(db, changes.addedItems);
+    await updateChecklistItems(db, changes.updatedItems);
+  });
+}
+
+/** Deletes the item with its photos and their files. */
+export function deleteChecklistItem(services: Services, item: ChecklistItem): Promise<void> {
+  return deleteWithFiles(services, async (db) => {
+    await markContentEdited(db, item.inspectionId);
+    return deleteChecklistItemRow(db, item.id);
+  });
+}
