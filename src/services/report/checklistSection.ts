@@ -4,13 +4,16 @@ import type { ReportContent } from './reportContent';
 import { RESULT_TONES } from './reportStyles';
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
-import type { Photo } from '../../domain/photo';
+import { MAX_PHOTO_WIDTH, type Photo } from '../../domain/photo';
 import { formatDate, formatList, joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 
 // These limits keep the summary on the first page. The checklist has every item in full.
 const MAX_SUMMARIZED_ITEMS = 6;
 const MAX_SUMMARIZED_NOTE_LENGTH = 160;
+
+// An item with a longer note continues on the next page, instead of leaving a page mostly empty.
+const MAX_UNBROKEN_NOTE_LENGTH = 1000;
 
 // In CSS pixels. Photos share one height, so portrait and landscape ones line up.
 const PHOTO_HEIGHT = 150;
@@ -49,7 +52,8 @@ function renderPhoto(photo: Photo, number: string, content: ReportContent): Html
   const base64 = content.base64ByPhotoId.get(photo.id);
   const name = t('report.checklist.photo', { number });
   const takenAt = formatDate(photo.takenAt, content.property.region, 'withTime');
-  const width = Math.max(MIN_FIGURE_WIDTH, Math.round((PHOTO_HEIGHT * photo.width) / photo.height));
+  const scaledWidth = Math.round((PHOTO_HEIGHT * photo.width) / photo.height);
+  const width = Math.min(MAX_PHOTO_WIDTH, Math.max(MIN_FIGURE_WIDTH, scaledWidth));
   const image =
     base64 === undefined
       ? html`<p class="photo-placeholder neutral">${t('report.checklist.photoMissing')}</p>`
@@ -65,7 +69,8 @@ function renderItem(item: NumberedItem, photos: readonly Photo[], content: Repor
   const figures = photos.map((photo, photoIndex) =>
     renderPhoto(photo, `${item.number}.${photoIndex + 1}`, content),
   );
-  return html`<li class="item">
+  const isLong = item.note !== null && item.note.length > MAX_UNBROKEN_NOTE_LENGTH;
+  return html`<li class="item ${isLong && 'long'}">
     <div class="item-columns">
       <p>${item.number}</p>
       <div>

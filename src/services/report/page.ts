@@ -52,9 +52,9 @@ export function renderHeader({ overline, title, subtitle, aside }: PageHeader): 
     <div class="titles">
       <p class="label">${overline}</p>
       <h1>${title}</h1>
-      <p class="subtitle">${subtitle}</p>
     </div>
     ${aside ?? null}
+    <p class="subtitle">${subtitle}</p>
   </header>`;
 }
 

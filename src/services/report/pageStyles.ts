@@ -40,8 +40,9 @@ export const PAGE_STYLES = html`<style>
   }
   header {
     display: flex;
-    align-items: flex-end;
-    gap: 12px 24px;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 6px 24px;
     padding-bottom: 16px;
     border-bottom: 3px solid ${tones.primary.color};
   }
@@ -85,10 +86,10 @@ export const PAGE_STYLES = html`<style>
     break-before: avoid;
   }
   .titles {
-    flex: 1 1 220px;
+    flex: 1 1 160px;
   }
   .subtitle {
-    margin-top: 4px;
+    width: 100%;
     font-size: 15px;
   }
   .label,
@@ -128,7 +129,6 @@ export const PAGE_STYLES = html`<style>
   .notice {
     padding: 10px 14px;
     border-radius: 8px;
-    break-inside: avoid;
   }
   .notice-content {
     color: ${text};
@@ -155,9 +155,6 @@ export const PAGE_STYLES = html`<style>
     }
   }
   @media screen and (max-width: 520px) {
-    header {
-      flex-wrap: wrap;
-    }
     .fields {
       grid-template-columns: repeat(2, 1fr);
     }

@@ -34,6 +34,9 @@ export const REPORT_STYLES = html`<style>
     border-bottom: 1px solid ${border};
     break-inside: avoid;
   }
+  .item.long {
+    break-inside: auto;
+  }
   .item-columns {
     display: grid;
     grid-template-columns: 24px 1fr auto;
