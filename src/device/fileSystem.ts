@@ -24,7 +24,7 @@ export interface FileSystem {
   createDirectory(uri: string): Promise<void>;
   /** Deletes the contents too, and accepts a missing directory. */
   deleteDirectory(uri: string): Promise<void>;
-  /** Returns the names of the files directly in the directory. */
+  /** For a directory of files. The name of a subdirectory may be returned too. */
   listFileNames(directoryUri: string): Promise<string[]>;
 
   /** Returns null when the file does not exist. */

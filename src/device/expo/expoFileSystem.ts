@@ -22,6 +22,13 @@ function createFile(uri: string): File {
   return file;
 }
 
+// `Directory.list` parses every entry's URL in JavaScript, which takes seconds for 10,000 photos.
+function listFileNames(directoryUri: string): string[] {
+  const { exists, files } = new Directory(directoryUri).info();
+  if (!exists) throw new Error(`Directory does not exist: uri=${directoryUri}`);
+  return files ?? [];
+}
+
 function openReader(uri: string): FileReader {
   const file = new File(uri);
   const handle = file.open(FileMode.ReadOnly);
@@ -52,11 +59,7 @@ export const expoFileSystem: FileSystem = {
   createDirectory: (uri) =>
     runWrite(() => new Directory(uri).create({ intermediates: true, idempotent: true })),
   deleteDirectory: async (uri) => deleteIfExists(new Directory(uri)),
-  listFileNames: async (directoryUri) =>
-    new Directory(directoryUri)
-      .list()
-      .filter((entry) => entry instanceof File)
-      .map((file) => file.name),
+  listFileNames: async (directoryUri) => listFileNames(directoryUri),
 
   getFileSize: async (uri) => {
     const file = new File(uri);
