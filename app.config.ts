@@ -71,17 +71,8 @@ const config: ExpoConfig = {
       },
     ],
     [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: {
-            colorAccent: {
-              light: lightColors.tones.primary.color,
-              dark: darkColors.tones.primary.color,
-            },
-          },
-        },
-      },
+      './plugins/withAndroidAccentColor.ts',
+      { light: lightColors.tones.primary.color, dark: darkColors.tones.primary.color },
     ],
   ],
 };

@@ -9,7 +9,7 @@ function introspectConfig(variant: string) {
     { encoding: 'utf8', env: { ...process.env, APP_VARIANT: variant, EXPO_OFFLINE: '1' } },
   );
   const { android, ios } = JSON.parse(output)._internal.modResults;
-  return { manifest: android.manifest.manifest, ...ios };
+  return { ...android, ...ios, manifest: android.manifest.manifest };
 }
 
 /** Removed permissions are also dropped from the libraries' manifests. */
@@ -55,6 +55,24 @@ describe('Android development manifest', () => {
       'com.certday.app',
       'com.certday.app.dev',
     ]);
+  });
+});
+
+describe('Android theme', () => {
+  test('takes its accent from a color resource', () => {
+    const appTheme = release.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+
+    expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
+  });
+
+  test.each([
+    ['colors', '#0958d9'],
+    ['colorsNight', '#65a9f3'],
+  ])('defines the accent in %s as %s', (resourceFile, color) => {
+    expect(release[resourceFile].resources.color).toContainEqual({
+      $: { name: 'colorAccent' },
+      _: color,
+    });
   });
 });
 
