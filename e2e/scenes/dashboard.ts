@@ -1,4 +1,4 @@
-import { enterText, openTab, pressButton, pressRadio } from '../preview';
+import { openTab, pressButton, pressRadio } from '../preview';
 import type { Scene } from '../scene';
 
 async function scrollToChart(page) {
@@ -15,7 +15,7 @@ async function openSearch(page) {
 
 async function searchFor(page, text: string) {
   await openSearch(page);
-  await enterText(page, 'Search', text);
+  await page.getByRole('searchbox').fill(text);
 }
 
 async function openInspectionList(page) {

@@ -53,6 +53,7 @@ export function SearchInput({ value, onChangeText }: SearchInputProps): ReactEle
         ref={inputRef}
         value={value}
         onChangeText={onChangeText}
+        role="searchbox"
         aria-label={t('search.label')}
         placeholder={t('search.inputPlaceholder')}
         placeholderTextColor={colors.textSecondary}
