@@ -135,8 +135,8 @@ const unitScenes: Scene[] = [
     open: async (page) => {
       await openProperty(page);
       await pressButton(page, 'Add unit');
-      await enterText(page, 'Unit label', 'flat 1');
       await pressButton(page, 'Add a joint tenant’s email');
+      await enterText(page, 'Unit label', 'flat 1');
       await enterText(page, 'Joint tenant email 1', 'sam@example');
       await pressButton(page, 'Save');
     },

@@ -81,11 +81,15 @@ export function createCoverageRows(property: PropertyEntry): CoverageRow[] {
   });
 }
 
+export function isRecordMissing({ isRequired, inspection }: CoverageCell): boolean {
+  return isRequired && inspection?.state !== 'complete';
+}
+
 /** Lists the required records for which no current, complete inspection exists, unit by unit. */
 export function listPropertyMissingRecords(property: PropertyEntry): MissingRecord[] {
   return createCoverageRows(property).flatMap(({ unit, cells }) =>
     cells
-      .filter(({ isRequired, inspection }) => isRequired && inspection?.state !== 'complete')
+      .filter(isRecordMissing)
       .map(({ type, inspection }) => ({ unit, type, draft: inspection })),
   );
 }

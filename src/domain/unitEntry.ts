@@ -1,4 +1,5 @@
 import { isCoveringAllUnits } from './coverage';
+import { INSPECTION_TYPES } from './inspectionType';
 import type { InspectionEntry, Portfolio, PropertyEntry } from './portfolio';
 import type { Unit } from './unit';
 
@@ -24,10 +25,15 @@ export function findUnitEntry(portfolio: Portfolio, unitId: string): UnitEntry |
 
 /** The current, complete records of the unit and of its whole property, shared areas included. */
 export function listTenantCertificates(unit: UnitEntry): InspectionEntry[] {
-  return unit.property.inspections.filter(
-    ({ isCurrent, state, unitId }) =>
-      isCurrent && state === 'complete' && (unitId === null || unitId === unit.id),
-  );
+  return unit.property.inspections
+    .filter(
+      ({ isCurrent, state, unitId }) =>
+        isCurrent && state === 'complete' && (unitId === null || unitId === unit.id),
+    )
+    .sort(
+      (first, second) =>
+        INSPECTION_TYPES.indexOf(first.type) - INSPECTION_TYPES.indexOf(second.type),
+    );
 }
 
 /** Other types are opt-in: a periodic report describes how the previous tenant lived. */

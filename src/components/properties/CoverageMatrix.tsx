@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MISSING_APPEARANCE } from './appearance';
 import { MatrixCell } from './MatrixCell';
-import type { CoverageCell, CoverageRow } from '../../domain/coverage';
+import { type CoverageCell, type CoverageRow, isRecordMissing } from '../../domain/coverage';
 import { STANDARD_TYPES } from '../../domain/inspectionType';
 import type { Region } from '../../domain/region';
 import type { Unit } from '../../domain/unit';
@@ -18,7 +18,7 @@ import { TYPE_ICONS } from '../inspections/appearance';
 
 // "Room 12" fits beside its cells. A longer label goes above them.
 const MAX_INLINE_LABEL_LENGTH = 7;
-const INLINE_LABEL_WIDTH = 58;
+const INLINE_LABEL_WIDTH = 56;
 
 // The window width, at the default text size, below which four cells do not fit on a line.
 const MIN_FOUR_COLUMN_WIDTH = 300;
@@ -53,23 +53,18 @@ function MissingNote({ missingCount }: { missingCount: number }): ReactElement {
 interface CoverageMatrixProps {
   rows: readonly CoverageRow[];
   region: Region;
-  missingCount: number;
   onPressCell: (cell: CoverageCell, unit: Unit | null) => void;
 }
 
 /** One row per unit, and one column per standard type. */
-export function CoverageMatrix({
-  rows,
-  region,
-  missingCount,
-  onPressCell,
-}: CoverageMatrixProps): ReactElement {
+export function CoverageMatrix({ rows, region, onPressCell }: CoverageMatrixProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const hasWideCells = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
   const hasInlineLabels =
     !useIsCompactLayout() &&
     rows.every(({ unit }) => unit !== null && unit.label.length <= MAX_INLINE_LABEL_LENGTH);
   const labelWidth = hasInlineLabels ? INLINE_LABEL_WIDTH * fontScale : undefined;
+  const missingCount = rows.flatMap(({ cells }) => cells).filter(isRecordMissing).length;
 
   return (
     <Card style={styles.card}>
@@ -107,7 +102,7 @@ export function CoverageMatrix({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
+  card: { gap: 6, paddingHorizontal: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   stackedRow: { gap: spacing.xs, marginTop: 2 },
   cells: { flexDirection: 'row', gap: spacing.xs },

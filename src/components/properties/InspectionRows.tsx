@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { compareDates } from '../../domain/dates';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { t } from '../../i18n/translate';
 import { Button } from '../common/Button';
@@ -13,10 +14,12 @@ interface InspectionRowsProps {
   inspections: readonly InspectionEntry[];
 }
 
-/** The current records of one target. Renewed and archived ones follow on request, in pages. */
+/** A target's current records, by expiry. Renewed and archived ones follow on request. */
 export function InspectionRows({ inspections }: InspectionRowsProps): ReactElement {
   const [historyLimit, setHistoryLimit] = useState(0);
-  const current = inspections.filter(({ isCurrent }) => isCurrent);
+  const current = inspections
+    .filter(({ isCurrent }) => isCurrent)
+    .sort((first, second) => compareDates(first.expiryDate, second.expiryDate));
   const history = inspections.filter(({ isCurrent }) => !isCurrent);
   const nextPageSize = Math.min(history.length - historyLimit, HISTORY_PAGE_SIZE);
   const toggle =

@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   narrow: { flex: 1 },
   wide: { flexGrow: 1, flexBasis: '40%' },
   empty: { borderWidth: 1, borderStyle: 'dashed' },
-  text: { textAlign: 'center' },
+  text: { textAlign: 'center', letterSpacing: -0.2 },
 });

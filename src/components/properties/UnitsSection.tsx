@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { CoverageRow } from '../../domain/coverage';
+import { type CoverageCell, type CoverageRow, isRecordMissing } from '../../domain/coverage';
+import type { Property } from '../../domain/property';
+import type { Region } from '../../domain/region';
 import { getTenantEmails, type Unit } from '../../domain/unit';
+import { formatList } from '../../i18n/format';
+import { getShortTypeName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
@@ -13,14 +17,19 @@ function describeTenant(unit: Unit): string {
   return unit.tenantName ?? getTenantEmails(unit)[0] ?? unit.tenantPhone ?? t('units.noTenant');
 }
 
+function describeMissingTypes(cells: readonly CoverageCell[], region: Region): string | null {
+  const typeNames = cells.filter(isRecordMissing).map(({ type }) => getShortTypeName(type, region));
+  return typeNames.length > 0 ? t('properties.typeMissing', { type: formatList(typeNames) }) : null;
+}
+
 interface UnitsSectionProps {
-  propertyId: string;
+  property: Property;
   rows: readonly CoverageRow[];
 }
 
-export function UnitsSection({ propertyId, rows }: UnitsSectionProps): ReactElement {
+export function UnitsSection({ property, rows }: UnitsSectionProps): ReactElement {
   const navigation = useNavigation();
-  const openUnitForm = (): void => navigation.navigate('UnitForm', { propertyId });
+  const openUnitForm = (): void => navigation.navigate('UnitForm', { propertyId: property.id });
 
   return (
     <Section
@@ -28,19 +37,19 @@ export function UnitsSection({ propertyId, rows }: UnitsSectionProps): ReactElem
       action={{ label: t('units.form.addTitle'), icon: 'plus', onPress: openUnitForm }}
     >
       <RowCard>
-        {rows.map(({ unit, status }) =>
+        {rows.map(({ unit, cells, status }) =>
           unit ? (
             <Row
               key={unit.id}
               icon="door"
               title={unit.label}
-              subtitle={describeTenant(unit)}
+              subtitle={[describeTenant(unit), describeMissingTypes(cells, property.region)]}
               badge={<StatusPill status={status} />}
               onPress={() => navigation.navigate('UnitDetail', { unitId: unit.id })}
             />
           ) : (
             <Row
-              key={propertyId}
+              key={property.id}
               icon="door"
               tone="neutral"
               title={t('properties.detail.noUnitsTitle')}

@@ -32,6 +32,7 @@ function CertificateSelection({ unit }: { unit: UnitEntry }): ReactElement {
           <SwitchRow
             key={inspection.id}
             icon={TYPE_ICONS[inspection.type]}
+            tone={inspection.dateStatus === 'overdue' ? 'danger' : 'primary'}
             title={getInspectionName(inspection, unit.property.region)}
             subtitle={describeExpiry(inspection)}
             value={inspectionIds.includes(inspection.id)}

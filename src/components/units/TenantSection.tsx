@@ -57,7 +57,7 @@ export function TenantSection({ unit }: { unit: UnitEntry }): ReactElement {
   return (
     <Section
       title={t('units.tenant.title')}
-      action={{ label: t('units.newTenant.title'), icon: 'account-switch', onPress: openNewTenant }}
+      action={{ label: t('units.newTenant.title'), icon: 'account-plus', onPress: openNewTenant }}
     >
       {hasTenant(unit) ? (
         <TenantCard unit={unit} />

@@ -16,15 +16,14 @@ export const properties = {
     cell: '{{target}}, {{type}}: {{description}}',
     addRequired: 'Missing. Add',
     addOptional: 'No record. Add',
-    missingCount_one: '{{count}} record that this property needs is missing',
-    missingCount_other: '{{count}} records that this property needs are missing',
+    missingCount_one: '{{count}} required record is missing',
+    missingCount_other: '{{count}} required records are missing',
   },
   detail: {
     title: 'Property',
     units: 'Units',
     noUnitsTitle: 'No units yet',
-    noUnitsMessage:
-      'Add each flat or room. For a house let as a whole, add one to hold the tenant.',
+    noUnitsMessage: 'Add each flat or room. For a house let as a whole, add one for its tenant.',
     noInspections: 'No whole-property inspections',
     about: 'About',
     address: 'Address',

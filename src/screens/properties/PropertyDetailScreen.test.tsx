@@ -79,6 +79,18 @@ test('shows a unit with its tenant and worst status', async () => {
   expect(screen.getByRole('button', { name: /Priya Nair/ })).toHaveTextContent(/Expiring soon/);
 });
 
+test('names the required types that a unit lacks', async () => {
+  await openPropertyDetail({ units: [buildUnit()], inspections: [buildInspection()] });
+
+  expect(screen.getByText('EICR and Alarms missing')).toBeOnTheScreen();
+});
+
+test('lists a record of the shared areas under its own heading', async () => {
+  await openPropertyDetail({ inspections: [buildInspection({ isCommonAreaOnly: true })] });
+
+  expect(screen.getByRole('heading', { name: 'Shared areas' })).toBeOnTheScreen();
+});
+
 test('shows the address and notes', async () => {
   const details = { addressLine1: '14 Alder Road', postcode: 'LS6 2QF', notes: 'Key safe by door' };
   await openPropertyDetail({ properties: [buildProperty(details)] });

@@ -9,11 +9,7 @@ import { NewInspectionButton } from '../../components/properties/NewInspectionBu
 import { PropertyHeader } from '../../components/properties/PropertyHeader';
 import { UnitsSection } from '../../components/properties/UnitsSection';
 import { WholePropertySection } from '../../components/properties/WholePropertySection';
-import {
-  type CoverageCell,
-  createCoverageRows,
-  listPropertyMissingRecords,
-} from '../../domain/coverage';
+import { type CoverageCell, createCoverageRows } from '../../domain/coverage';
 import type { PropertyEntry } from '../../domain/portfolio';
 import type { Unit } from '../../domain/unit';
 import { useAction } from '../../hooks/useAction';
@@ -26,7 +22,6 @@ function PropertyDetail({ property }: { property: PropertyEntry }): ReactElement
   const navigation = useNavigation();
   const startRecord = useAction(useStartRecord());
   const rows = useMemo(() => createCoverageRows(property), [property]);
-  const missingRecords = useMemo(() => listPropertyMissingRecords(property), [property]);
 
   function openCell({ type, inspection }: CoverageCell, unit: Unit | null): void {
     if (inspection) {
@@ -42,13 +37,8 @@ function PropertyDetail({ property }: { property: PropertyEntry }): ReactElement
       footer={<NewInspectionButton preset={{ propertyId: property.id }} />}
     >
       <ScrollContent>
-        <CoverageMatrix
-          rows={rows}
-          region={property.region}
-          missingCount={missingRecords.length}
-          onPressCell={openCell}
-        />
-        <UnitsSection propertyId={property.id} rows={rows} />
+        <CoverageMatrix rows={rows} region={property.region} onPressCell={openCell} />
+        <UnitsSection property={property} rows={rows} />
         <WholePropertySection property={property} />
         <AboutPropertySection property={property} />
       </ScrollContent>

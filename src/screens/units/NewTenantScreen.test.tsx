@@ -123,7 +123,7 @@ test.each([
 test('offers the certificates once a missing email address is added', async () => {
   await saveNewTenant({ inspections: INSPECTIONS }, '');
 
-  await pressButton('Add an email address to send them');
+  await pressButton('Add their email address');
   await enterText('Tenant email', 'maya@example.com');
   await pressButton('Save');
 
