@@ -9,10 +9,20 @@ import {
   inspectionSubjectShape,
   validateCustomTypeName,
 } from './inspection';
+import { t } from '../i18n/translate';
 
-export const newInspectionSchema = z
-  .object({ ...inspectionSubjectShape, inspectionDate: calendarDateSchema })
+export const subjectFormSchema: z.ZodType<InspectionSubject, InspectionSubject> = z
+  .object({
+    ...inspectionSubjectShape,
+    propertyId: z.string().min(1, t('newInspection.propertyRequired')),
+  })
   .superRefine(validateCustomTypeName);
+
+export const newInspectionFormSchema = z.object({
+  subject: subjectFormSchema,
+  inspectionDate: calendarDateSchema,
+});
+export type NewInspectionFormValues = z.output<typeof newInspectionFormSchema>;
 
 export type NewInspectionFields = InspectionSubject &
   Partial<InspectionDetails> &

@@ -96,7 +96,3 @@ export function listLinkCandidates(
 export function canRenew(inspection: InspectionEntry): boolean {
   return inspection.isCurrent && inspection.state === 'complete';
 }
-
-export function isChainInDateOrder(chain: readonly ChainRecord[]): boolean {
-  return listChangedLinks(sortChainByDate(chain)).length === 0;
-}

@@ -2,7 +2,7 @@ import { useWrite } from './useWrite';
 import { getToday } from '../domain/dates';
 import type { Portfolio } from '../domain/portfolio';
 import { useServices } from '../providers/servicesContext';
-import { insertIntoChain, removeFromChain, reorderChain } from '../services/renewalLinks';
+import { insertIntoChain, removeFromChain } from '../services/renewalLinks';
 import { readPortfolio } from '../storage/readModels';
 
 interface RenewalLinks {
@@ -10,7 +10,6 @@ interface RenewalLinks {
   readCurrentPortfolio: () => Promise<Portfolio>;
   link: (ids: { inspectionId: string; chainMemberId: string }) => Promise<void>;
   unlink: (inspectionId: string) => Promise<void>;
-  reorder: (inspectionId: string) => Promise<void>;
 }
 
 export function useRenewalLinks(): RenewalLinks {
@@ -21,6 +20,5 @@ export function useRenewalLinks(): RenewalLinks {
       database.write((db) => insertIntoChain(db, inspectionId, chainMemberId)),
     ),
     unlink: useWrite((_services, id) => database.write((db) => removeFromChain(db, id))),
-    reorder: useWrite((_services, id) => database.write((db) => reorderChain(db, id))),
   };
 }

@@ -17,8 +17,3 @@ export async function removeFromChain(db: Db, id: string): Promise<void> {
   await updateInspection(db, id, { supersedesInspectionId: null });
   await saveChain(db, remainingRecords);
 }
-
-/** Restores the date order of the inspection's chain, which an edit of its date may have broken. */
-export async function reorderChain(db: Db, id: string): Promise<void> {
-  await saveChain(db, sortChainByDate(await readChain(db, id)));
-}

@@ -1,23 +1,22 @@
 import { getLinkKind, RenewalLinkQuestion } from './RenewalLinkQuestion';
 import type { InspectionEntry } from '../../domain/portfolio';
-import { isChainInDateOrder, listHistory, listLinkCandidates } from '../../domain/renewalChain';
+import { listLinkCandidates } from '../../domain/renewalChain';
 import { useRenewalLinks } from '../../hooks/useRenewalLinks';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 
 /**
- * Returns a function to call after completing an inspection. A linked one moves to its date's index
- * in its chain. For an unlinked one, the user is asked whether it replaces a current record.
+ * Returns a function to call after completing an inspection. If the inspection is unlinked and a
+ * current record has the same subject, it asks whether the two belong to one chain.
  */
 export function useOfferRenewalLink(): (inspectionId: string) => Promise<void> {
   const dialogs = useDialogs();
-  const { readCurrentPortfolio, link, reorder } = useRenewalLinks();
+  const { readCurrentPortfolio, link } = useRenewalLinks();
 
   return async function offerRenewalLink(inspectionId) {
     const portfolio = await readCurrentPortfolio();
     const inspection = portfolio.inspectionsById.get(inspectionId);
     if (!inspection) return;
-    if (!isChainInDateOrder(listHistory(portfolio, inspection))) await reorder(inspectionId);
 
     const candidates = listLinkCandidates(portfolio, inspection);
     const [defaultCandidate] = candidates;

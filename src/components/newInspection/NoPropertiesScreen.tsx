@@ -1,0 +1,28 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { t } from '../../i18n/translate';
+import { EmptyState } from '../common/EmptyState';
+import { StackHeader } from '../common/Header';
+import { Screen, ScrollContent } from '../common/Screen';
+
+/** Shown instead of a form that needs a property. */
+export function NoPropertiesScreen({ title }: { title: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<StackHeader isForm title={title} />}>
+      <ScrollContent>
+        <EmptyState
+          icon="home-plus-outline"
+          title={t('newInspection.noProperties.title')}
+          message={t('newInspection.noProperties.message')}
+          action={{
+            label: t('newInspection.noProperties.action'),
+            icon: 'plus',
+            onPress: () => navigation.dispatch(StackActions.replace('PropertyForm')),
+          }}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
