@@ -1,20 +1,30 @@
 import { z } from 'zod';
 
 import { type CalendarDate, createTimestamp } from './dates';
-import { calendarDateSchema } from './fields';
+import { calendarDateSchema, idSchema } from './fields';
 import {
   type Inspection,
-  type InspectionDetails,
   type InspectionSubject,
   inspectionSubjectShape,
   validateCustomTypeName,
 } from './inspection';
+import type { Inspector } from './inspector';
 import { t } from '../i18n/translate';
 
-export const subjectFormSchema: z.ZodType<InspectionSubject, InspectionSubject> = z
+/** Narrows the input of an optional text field to what a controlled input holds: text or null. */
+export function createFormTextSchema(
+  schema: z.ZodType<string | null, string | null | undefined>,
+): z.ZodType<string | null, string | null> {
+  return z.preprocess((text: string | null) => text, schema);
+}
+
+export const subjectFormSchema = z
   .object({
-    ...inspectionSubjectShape,
     propertyId: z.string().min(1, t('newInspection.propertyRequired')),
+    unitId: idSchema.nullable(),
+    isCommonAreaOnly: z.boolean(),
+    type: inspectionSubjectShape.type,
+    customTypeName: createFormTextSchema(inspectionSubjectShape.customTypeName),
   })
   .superRefine(validateCustomTypeName);
 
@@ -24,24 +34,25 @@ export const newInspectionFormSchema = z.object({
 });
 export type NewInspectionFormValues = z.output<typeof newInspectionFormSchema>;
 
-export type NewInspectionFields = InspectionSubject &
-  Partial<InspectionDetails> &
-  Pick<InspectionDetails, 'inspectionDate'>;
+/** What a record starts with. */
+export type InitialFields = InspectionSubject &
+  Partial<Inspector> &
+  Pick<Inspection, 'inspectionDate'>;
 
-/** Returns an unlinked, unsigned draft. Details that `fields` omits are empty. */
-export function createDraft(id: string, fields: NewInspectionFields): Inspection {
+/** Returns an unlinked, unsigned draft. */
+export function createDraft(id: string, fields: InitialFields): Inspection {
   const now = createTimestamp();
   return {
-    expiryDate: null,
     inspectorName: null,
     inspectorCompany: null,
     inspectorRegNo: null,
-    certificateRef: null,
-    overallResult: null,
-    notes: null,
     ...fields,
     id,
     state: 'draft',
+    expiryDate: null,
+    certificateRef: null,
+    overallResult: null,
+    notes: null,
     signature: null,
     editedAfterSigningAt: null,
     supersedesInspectionId: null,
@@ -53,11 +64,11 @@ export function createDraft(id: string, fields: NewInspectionFields): Inspection
   };
 }
 
-type CopiedFields = InspectionSubject &
-  Pick<Inspection, 'inspectorName' | 'inspectorCompany' | 'inspectorRegNo' | 'inspectionDate'>;
-
 /** A renewal copies the subject and the inspector, and is never dated before its predecessor. */
-export function createRenewalFields(predecessor: CopiedFields, today: CalendarDate): CopiedFields {
+export function createRenewalFields(
+  predecessor: Required<InitialFields>,
+  today: CalendarDate,
+): InitialFields {
   return {
     propertyId: predecessor.propertyId,
     unitId: predecessor.unitId,

@@ -3,11 +3,7 @@ import type { System } from '../device/system';
 import { getToday } from '../domain/dates';
 import { AppError } from '../domain/errors';
 import type { Inspection } from '../domain/inspection';
-import {
-  createDraft,
-  createRenewalFields,
-  type NewInspectionFields,
-} from '../domain/newInspection';
+import { createDraft, createRenewalFields, type InitialFields } from '../domain/newInspection';
 import { findPendingDraft } from '../domain/renewalChain';
 import { resolveTemplate } from '../domain/template';
 import { insertChecklistItems, listChecklistItems } from '../storage/checklistItemRepository';
@@ -46,7 +42,7 @@ async function insertDraft(
 /** Creates a draft with a copy of the template for its region and type, and returns its id. */
 export function startInspection(
   { device: { system }, database }: Services,
-  fields: NewInspectionFields,
+  fields: InitialFields,
 ): Promise<string> {
   return database.write(async (db) => {
     const draft = createDraft(system.createId(), fields);

@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countItems, ITEM_RESULTS, type ResultCounts } from '../../domain/checklistItem';
+import type { CalendarDate } from '../../domain/dates';
 import type { InspectionEntry } from '../../domain/portfolio';
-import { describeExpiry } from '../../i18n/describeInspection';
+import { getRepairDate } from '../../domain/repair';
+import { describeDaysLeft, describeExpiry } from '../../i18n/describeInspection';
+import { formatDate, joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
+import { useToday } from '../../providers/todayContext';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 import { Card } from '../common/Card';
@@ -44,9 +48,21 @@ function ResultCountRow({ counts }: { counts: ResultCounts }): ReactElement {
   );
 }
 
+/** "Pass · 21 days left", or "Fail · Repaired 9 Jan 2027". */
+function describeResult(inspection: InspectionEntry, today: CalendarDate): string {
+  const { overallResult, expiryDate, dateStatus, isCurrent, property } = inspection;
+  const repairDate = getRepairDate(inspection);
+  return joinParts([
+    overallResult ? t(`labels.overallResult.${overallResult}`) : t('inspectionDetail.noResult'),
+    repairDate && t('renewal.repair.repaired', { date: formatDate(repairDate, property.region) }),
+    isCurrent && dateStatus !== 'valid' ? expiryDate && describeDaysLeft(expiryDate, today) : null,
+  ]);
+}
+
 export function ResultCard({ inspection }: { inspection: InspectionEntry }): ReactElement {
   const { tones } = useTheme().colors;
-  const { status, overallResult, resultCounts } = inspection;
+  const today = useToday();
+  const { status, resultCounts } = inspection;
   const edgeColor = tones[STATUS_APPEARANCES[status].tone].color;
 
   return (
@@ -55,9 +71,7 @@ export function ResultCard({ inspection }: { inspection: InspectionEntry }): Rea
         <View style={styles.summaryText}>
           <Text variant="section">{describeExpiry(inspection)}</Text>
           <Text variant="secondary" color="textSecondary">
-            {overallResult === null
-              ? t('inspectionDetail.noResult')
-              : t(`labels.overallResult.${overallResult}`)}
+            {describeResult(inspection, today)}
           </Text>
         </View>
         <StatusPill status={status} />

@@ -46,7 +46,6 @@ export const renewal = {
     action: 'Record repair',
     description: 'Clears the warning, and keeps the result',
     question: 'When was it repaired?',
-    today: 'Today',
     anotherDay: 'Another day',
     date: 'Repair date',
     invalidTitle: 'Check the repair date',

@@ -1,3 +1,173 @@
-export function FileCertificateScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useRef, useState } from 'react';
+import { type FieldErrors, useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { CertificateFields } from '../../components/certificate/CertificateFields';
+import { PredecessorCard } from '../../components/certificate/PredecessorCard';
+import { Button } from '../../components/common/Button';
+import { StackHeader } from '../../components/common/Header';
+import { FallbackScreen } from '../../components/common/QueryFallback';
+import { Screen, ScrollContent } from '../../components/common/Screen';
+import { NoPropertiesScreen } from '../../components/newInspection/NoPropertiesScreen';
+import { SubjectFields } from '../../components/newInspection/SubjectFields';
+import { TypeChips } from '../../components/newInspection/TypePickers';
+import { useOfferRenewalLink } from '../../components/renewal/useOfferRenewalLink';
+import {
+  type CertificateFormValues,
+  createCertificateFormSchema,
+  createCertificateFormValues,
+} from '../../domain/certificate';
+import { createRenewalFields } from '../../domain/newInspection';
+import type { InspectionEntry, Portfolio } from '../../domain/portfolio';
+import { createDefaultSubject } from '../../domain/subjectDefaults';
+import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { usePortfolio } from '../../hooks/usePortfolio';
+import { useSettings } from '../../hooks/useSettings';
+import { useWrite } from '../../hooks/useWrite';
+import { getTargetName } from '../../i18n/names';
+import { t } from '../../i18n/translate';
+import type { InspectionPreset, RootScreenProps } from '../../navigation/routes';
+import { useDialogs } from '../../providers/dialogsContext';
+import { fileCertificate } from '../../services/fileCertificate';
+import { spacing } from '../../theme/metrics';
+
+type NextStep = 'openRecord' | 'addAnother';
+
+interface CertificateFormProps {
+  portfolio: Portfolio;
+  preset?: InspectionPreset;
+  /** The record that is being renewed, whose subject the certificate keeps. */
+  predecessor: InspectionEntry | null;
 }
+
+function CertificateForm({ portfolio, preset, predecessor }: CertificateFormProps): ReactElement {
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const settings = useSettings();
+  const writeCertificate = useWrite(fileCertificate);
+  const offerRenewalLink = useOfferRenewalLink();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const [datesOffset, setDatesOffset] = useState(0);
+  const [isPropertyFixed, setIsPropertyFixed] = useState(preset?.propertyId !== undefined);
+
+  const { today } = portfolio;
+  const form = useForm({
+    resolver: zodResolver(createCertificateFormSchema(predecessor)),
+    defaultValues: createCertificateFormValues(
+      predecessor
+        ? createRenewalFields(predecessor, today)
+        : { ...createDefaultSubject(portfolio, preset), inspectionDate: today },
+    ),
+  });
+  const { isDirty, errors } = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+  // The type decides whether the expiry date is required.
+  const { value: subject, onChange: changeSubject } = useController({
+    control: form.control,
+    name: 'subject',
+    rules: { deps: 'dates' },
+  }).field;
+  const property = portfolio.propertiesById.get(subject.propertyId);
+  const region = property?.region ?? settings.region;
+
+  function scrollToFirstError(fieldErrors: FieldErrors<CertificateFormValues>): void {
+    scrollRef.current?.scrollTo({ y: fieldErrors.subject ? 0 : datesOffset - spacing.lg });
+  }
+
+  async function saveCertificate(values: CertificateFormValues, nextStep: NextStep): Promise<void> {
+    const inspectionId = await writeCertificate({ values, predecessorId: predecessor?.id });
+    if (nextStep === 'addAnother') {
+      form.reset(createCertificateFormValues({ ...values.subject, inspectionDate: today }));
+      setIsPropertyFixed(false);
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else {
+      allowLeaving();
+      navigation.dispatch(StackActions.replace('InspectionDetail', { inspectionId }));
+    }
+    dialogs.showSuccess(t('certificate.saved'));
+    await offerRenewalLink(inspectionId);
+  }
+
+  const save = useAction((nextStep: NextStep) =>
+    form.handleSubmit((values) => saveCertificate(values, nextStep), scrollToFirstError)(),
+  );
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          isForm
+          title={predecessor ? t('certificate.renewalTitle') : t('certificate.title')}
+          subtitle={predecessor ? getTargetName(predecessor) : property?.name}
+        />
+      }
+      footer={
+        <View style={styles.buttons}>
+          {!predecessor && (
+            <Button
+              variant="tonal"
+              label={t('certificate.saveAndAddAnother')}
+              isDisabled={save.isRunning}
+              onPress={() => save.run('addAnother')}
+              style={styles.button}
+            />
+          )}
+          <Button
+            label={t('common.save')}
+            isLoading={save.isRunning}
+            onPress={() => save.run('openRecord')}
+            style={styles.button}
+          />
+        </View>
+      }
+    >
+      <ScrollContent ref={scrollRef}>
+        {predecessor ? (
+          <PredecessorCard
+            predecessor={predecessor}
+            hasUnsavedChanges={isDirty}
+            onLeave={allowLeaving}
+          />
+        ) : (
+          <SubjectFields
+            portfolio={portfolio}
+            region={region}
+            isPropertyFixed={isPropertyFixed}
+            TypePicker={TypeChips}
+            value={subject}
+            onChange={changeSubject}
+            errors={errors.subject}
+          />
+        )}
+        <CertificateFields
+          form={form}
+          basis={{ ...subject, region, previousExpiryDate: predecessor?.expiryDate ?? null }}
+          onDatesLayout={(event) => setDatesOffset(event.nativeEvent.layout.y)}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export function FileCertificateScreen({ route }: RootScreenProps<'FileCertificate'>): ReactElement {
+  const query = usePortfolio();
+  const portfolio = query.data;
+  const title = t('certificate.title');
+  const predecessorId = route.params?.renewedInspectionId;
+  const predecessor =
+    predecessorId === undefined ? null : portfolio?.inspectionsById.get(predecessorId);
+
+  if (!portfolio || predecessor === undefined)
+    return <FallbackScreen title={title} query={query} />;
+  if (portfolio.properties.length === 0) return <NoPropertiesScreen title={title} />;
+  return <CertificateForm portfolio={portfolio} preset={route.params} predecessor={predecessor} />;
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, maxWidth: '100%' },
+});

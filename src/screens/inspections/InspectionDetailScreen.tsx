@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 
 import { HeaderButton, StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
-import { ResultCard } from '../../components/inspectionDetail/ResultCard';
+import { Screen } from '../../components/common/Screen';
+import { InspectionDetailList } from '../../components/inspectionDetail/InspectionDetailList';
+import { InspectionMenuButton } from '../../components/inspectionDetail/InspectionMenuButton';
+import { PrimaryActionButton } from '../../components/inspectionDetail/PrimaryActionButton';
+import { useInspectionRecord } from '../../hooks/useInspectionRecord';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { getInspectionName, getTargetName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
@@ -14,10 +17,18 @@ export function InspectionDetailScreen({
   navigation,
 }: RootScreenProps<'InspectionDetail'>): ReactElement {
   const { inspectionId } = route.params;
-  const query = usePortfolio();
-  const inspection = query.data?.inspectionsById.get(inspectionId);
-  if (!inspection) return <FallbackScreen title={t('inspectionDetail.title')} query={query} />;
+  const portfolioQuery = usePortfolio();
+  const recordQuery = useInspectionRecord(inspectionId);
+  const portfolio = portfolioQuery.data;
+  const record = recordQuery.data;
+  const inspection = portfolio?.inspectionsById.get(inspectionId);
 
+  if (!portfolio || !inspection || !record) {
+    const query = inspection ? recordQuery : portfolioQuery;
+    return <FallbackScreen title={t('inspectionDetail.title')} query={query} />;
+  }
+
+  const detail = { inspection, record, portfolio };
   return (
     <Screen
       header={
@@ -25,18 +36,20 @@ export function InspectionDetailScreen({
           title={getInspectionName(inspection, inspection.property.region)}
           subtitle={getTargetName(inspection)}
           actions={
-            <HeaderButton
-              icon="pencil-outline"
-              label={t('common.edit')}
-              onPress={() => navigation.navigate('InspectionEdit', { inspectionId })}
-            />
+            <>
+              <HeaderButton
+                icon="pencil-outline"
+                label={t('common.edit')}
+                onPress={() => navigation.navigate('InspectionEdit', { inspectionId })}
+              />
+              <InspectionMenuButton inspection={inspection} portfolio={portfolio} />
+            </>
           }
         />
       }
+      footer={<PrimaryActionButton {...detail} />}
     >
-      <ScrollContent>
-        <ResultCard inspection={inspection} />
-      </ScrollContent>
+      <InspectionDetailList {...detail} />
     </Screen>
   );
 }

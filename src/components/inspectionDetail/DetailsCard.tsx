@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { DetailProps } from './detailProps';
+import type { CalendarDate } from '../../domain/dates';
+import type { InspectionEntry } from '../../domain/portfolio';
+import { listReminderDates } from '../../domain/reminders';
+import { useReminderStatus } from '../../hooks/useReminderStatus';
+import { useSettings } from '../../hooks/useSettings';
+import { formatDate, formatList } from '../../i18n/format';
+import { getRegistrationLabel } from '../../i18n/names';
+import { t } from '../../i18n/translate';
+import { spacing } from '../../theme/metrics';
+import { RowCard } from '../common/Card';
+import { Text } from '../common/Text';
+
+/** Empty unless the reminders will fire. */
+function useReminderDates({ isCurrent, expiryDate }: InspectionEntry): CalendarDate[] {
+  const { remindersEnabled } = useSettings();
+  const status = useReminderStatus();
+  const isScheduling = remindersEnabled && status?.permission === 'granted' && !status.hasFailed;
+  return isScheduling && isCurrent ? listReminderDates(expiryDate, new Date()) : [];
+}
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+}
+
+/** A value that does not fit beside its label moves under it. */
+function DetailRow({ label, value }: DetailRowProps): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <Text color="textSecondary">{label}</Text>
+      <Text variant="rowTitle" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export function DetailsCard({ inspection, record }: Omit<DetailProps, 'portfolio'>): ReactElement {
+  const { region } = inspection.property;
+  const { notes } = record.inspection;
+  const reminderDates = useReminderDates(inspection).map((date) =>
+    formatDate(date, region, 'dayAndMonth'),
+  );
+  const details: [label: string, value: string | null][] = [
+    [
+      t('inspectionDetail.covers'),
+      inspection.isCommonAreaOnly ? t('newInspection.commonAreasOnly') : null,
+    ],
+    [t('labels.field.inspectionDate'), formatDate(inspection.inspectionDate, region)],
+    [t('labels.field.inspector'), inspection.inspectorName],
+    [t('labels.field.company'), inspection.inspectorCompany],
+    [getRegistrationLabel(inspection.type, region), inspection.inspectorRegNo],
+    [t('labels.field.certificateRef'), inspection.certificateRef],
+    [t('inspectionDetail.reminders'), formatList(reminderDates)],
+  ];
+
+  return (
+    <RowCard>
+      {details.map(
+        ([label, value]) => value && <DetailRow key={label} label={label} value={value} />,
+      )}
+      {notes !== null && (
+        <View accessible style={styles.notes}>
+          <Text color="textSecondary">{t('labels.field.notes')}</Text>
+          <Text>{notes}</Text>
+        </View>
+      )}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+  },
+  value: { flexShrink: 1 },
+  notes: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: spacing.md },
+});
