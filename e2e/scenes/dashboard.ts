@@ -28,7 +28,11 @@ async function chooseFilter(page, name: string, choice: string | RegExp) {
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
-// These three run in the page, before launch.
+// The next four functions run in the page, before launch.
+async function breakDatabase(device) {
+  await device.sqlConnection.executeSql('DROP TABLE deliveries', []);
+}
+
 async function deleteInspections(device) {
   await device.sqlConnection.executeSql('DELETE FROM inspections', []);
 }
@@ -58,6 +62,7 @@ const dashboardScreenScenes: Scene[] = [
     beforeLaunch: deleteEicrs,
     open: (page) => pressButton(page, /^Alder House.*missing/),
   },
+  { name: 'dashboard-error', data: 'sample', beforeLaunch: breakDatabase },
   { name: 'dashboard-long', data: 'long' },
   { name: 'dashboard-large', data: 'large' },
   { name: 'upcoming', data: 'sample', isMain: true, open: openUpcoming },

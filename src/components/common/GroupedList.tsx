@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CardSegment } from './Card';
@@ -44,10 +44,9 @@ export function GroupedList<Item extends { id: string }>({
   renderItem,
   scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
-  const rows = useMemo(() => groups.flatMap(createRows), [groups]);
   return (
     <List
-      data={rows}
+      data={groups.flatMap(createRows)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       scrollResetKey={scrollResetKey}

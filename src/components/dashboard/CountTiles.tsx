@@ -12,6 +12,8 @@ import { STATUS_APPEARANCES } from '../inspections/appearance';
 
 // Scaled with the text, so that the tiles wrap before a word does.
 const MIN_TILE_WIDTH = 88;
+// A longer count needs the icon's space.
+const MAX_COUNT_WITH_ICON = 999;
 
 const TILE_APPEARANCES = {
   overdue: STATUS_APPEARANCES.overdue,
@@ -36,7 +38,7 @@ function CountTile({ status, count }: { status: TileStatus; count: number }): Re
         <Text variant="count" color={color}>
           {count}
         </Text>
-        <Icon name={icon} size={20} color={color} />
+        {count <= MAX_COUNT_WITH_ICON && <Icon name={icon} size={20} color={color} />}
       </View>
       <Text variant="secondary" color="textSecondary">
         {name}

@@ -21,7 +21,7 @@ export function MissingRecordsRow({ property, records }: PropertyMissingRecords)
 
   function chooseRecord(): Promise<MissingRecord | null> {
     return dialogs.choose({
-      title: t('dashboard.missing.choose'),
+      title: t('dashboard.missing.choose', { name: property.name }),
       choices: records.map((record) => ({
         value: record,
         icon: TYPE_ICONS[record.type],

@@ -21,12 +21,15 @@ import { Text } from '../common/Text';
 
 export function FilteredInspections({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const [filters, setFilters] = useInspectionFilters(portfolio);
-  const sortedInspections = useMemo(() => sortByExpiry(portfolio.inspections), [portfolio]);
-  const inspections = filterInspections(sortedInspections, filters);
+  const { status, type, propertyId } = filters;
+  const inspections = useMemo(
+    () => sortByExpiry(filterInspections(portfolio.inspections, { status, type, propertyId })),
+    [portfolio, status, type, propertyId],
+  );
   const isFiltered = hasActiveFilter(filters);
   const matchCountText = t('inspectionList.matchCount', {
     matchCount: inspections.length,
-    totalCount: sortedInspections.length,
+    totalCount: portfolio.inspections.length,
   });
   useAnnouncement(isFiltered ? matchCountText : undefined);
 

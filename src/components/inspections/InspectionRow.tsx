@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TYPE_ICONS } from './appearance';
 import { StatusPill } from './StatusPill';
@@ -20,7 +20,7 @@ interface InspectionRowProps {
 }
 
 /** Opens Inspection Detail. */
-export function InspectionRow({
+export const InspectionRow = memo(function InspectionRow({
   inspection,
   isTargetHidden = false,
   hasCountdown = false,
@@ -46,4 +46,4 @@ export function InspectionRow({
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
     />
   );
-}
+});

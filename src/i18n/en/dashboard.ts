@@ -22,7 +22,7 @@ export const dashboard = {
     title: 'Missing records',
     count: '{{count}} missing',
     typeInUnits: '{{type}}: {{units}}',
-    choose: 'Which record do you want to add?',
+    choose: 'Missing at {{name}}',
     hasDraft: 'Draft in progress',
   },
   copies: 'Tenant copies due',
