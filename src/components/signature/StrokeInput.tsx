@@ -7,29 +7,38 @@ import type { Point, Stroke } from '../../domain/signature';
 
 type StrokeListener = (stroke: Stroke) => void;
 
-function createStrokeGesture(onChange: StrokeListener, onEnd: StrokeListener): PanGesture {
+interface StrokeRecorder {
+  appendPoint: (point: Point) => void;
+  endStroke: () => void;
+}
+
+// Separate from the gesture, because Babel turns callbacks that are declared beside one into
+// worklets, and each worklet would get its own copy of `stroke`.
+function createStrokeRecorder(onChange: StrokeListener, onEnd: StrokeListener): StrokeRecorder {
   let stroke: Stroke = [];
+  return {
+    appendPoint({ x, y }) {
+      stroke = [...stroke, { x, y }];
+      onChange(stroke);
+    },
+    endStroke() {
+      if (stroke.length > 0) onEnd(stroke);
+      stroke = [];
+      onChange(stroke);
+    },
+  };
+}
 
-  function appendPoint({ x, y }: Point): void {
-    stroke = [...stroke, { x, y }];
-    onChange(stroke);
-  }
-
-  function endStroke(): void {
-    if (stroke.length > 0) onEnd(stroke);
-    stroke = [];
-    onChange(stroke);
-  }
-
-  // A tap never activates the gesture, so a stroke spans onBegin to onFinalize.
+/** A tap may never activate the gesture, so a stroke lasts from `onBegin` to `onFinalize`. */
+function createStrokeGesture(recorder: StrokeRecorder): PanGesture {
   return Gesture.Pan()
     .withTestId('signature-stroke')
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(appendPoint)
-    .onUpdate(appendPoint)
-    .onFinalize(endStroke);
+    .onBegin(recorder.appendPoint)
+    .onUpdate(recorder.appendPoint)
+    .onFinalize(recorder.endStroke);
 }
 
 interface StrokeInputProps {
@@ -40,7 +49,10 @@ interface StrokeInputProps {
 /** Covers its parent and holds the stroke in progress, so a move re-renders nothing else. */
 export function StrokeInput({ onStrokeEnd }: StrokeInputProps): ReactElement {
   const [stroke, setStroke] = useState<Stroke>([]);
-  const gesture = useMemo(() => createStrokeGesture(setStroke, onStrokeEnd), [onStrokeEnd]);
+  const gesture = useMemo(
+    () => createStrokeGesture(createStrokeRecorder(setStroke, onStrokeEnd)),
+    [onStrokeEnd],
+  );
 
   return (
     <GestureDetector gesture={gesture}>
