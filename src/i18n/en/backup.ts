@@ -21,7 +21,7 @@ export const backup = {
   },
   rows: {
     full: 'Create full backup',
-    fullNeverSaved: 'With photos · none saved off this phone yet',
+    fullNeverSaved: 'With photos · none saved yet',
     fullLastSaved: 'With photos · last saved {{date}}',
     light: 'Create light backup',
     lightHint: 'Records only',
