@@ -1,4 +1,5 @@
 import { attachments } from './attachments';
+import { auditPack } from './auditPack';
 import { backup } from './backup';
 import { certificate } from './certificate';
 import { common } from './common';
@@ -28,6 +29,7 @@ import { validation } from './validation';
 /** All user-visible text. A key with the suffix `_US` is chosen by `{ context: region }`. */
 export const en = {
   attachments,
+  auditPack,
   backup,
   certificate,
   common,
