@@ -1,6 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useSyncExternalStore } from 'react';
+import { useRef } from 'react';
 
+import { useDraftState } from './useDraftStore';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 import type { DraftStore } from '../services/draftStore';
@@ -12,7 +13,11 @@ import type { DraftStore } from '../services/draftStore';
 export function useDraftLeaveGuard(store: DraftStore, hasUnsavedStrokes: boolean): () => void {
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const isSaved = useSyncExternalStore(store.subscribe, () => store.getState().status === 'saved');
+  // A write that has started finishes without the screen. Guarding it would render the stack twice.
+  const hasUnsavedInput = useDraftState(
+    store,
+    ({ status }) => status !== 'saved' && status !== 'writing',
+  );
   const canLeaveRef = useRef(false);
   const isLeavingRef = useRef(false);
 
@@ -36,7 +41,10 @@ export function useDraftLeaveGuard(store: DraftStore, hasUnsavedStrokes: boolean
     isLeavingRef.current = false;
   }
 
-  usePreventRemove(!isSaved || hasUnsavedStrokes, ({ data }) => void leaveScreen(data.action));
+  usePreventRemove(
+    hasUnsavedInput || hasUnsavedStrokes,
+    ({ data }) => void leaveScreen(data.action),
+  );
 
   return function allowLeaving() {
     canLeaveRef.current = true;

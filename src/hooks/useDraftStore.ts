@@ -53,10 +53,10 @@ export function useDraftStore(record: InspectionRecord, neighbors: RenewalNeighb
   return store;
 }
 
-/** Renders the caller only when that part of the state changes. */
-export function useDraftState<Key extends keyof DraftState>(
+/** Renders the caller only when the result of `select` changes. It must not create objects. */
+export function useDraftState<Value>(
   store: DraftStore,
-  key: Key,
-): DraftState[Key] {
-  return useSyncExternalStore(store.subscribe, () => store.getState()[key]);
+  select: (state: DraftState) => Value,
+): Value {
+  return useSyncExternalStore(store.subscribe, () => select(store.getState()));
 }

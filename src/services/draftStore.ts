@@ -90,10 +90,10 @@ export class DraftStore {
   }
 
   /** Rejects when the item could not be deleted, and then keeps it. */
-  async deleteItem(item: ChecklistItem): Promise<void> {
+  async deleteItem(itemId: string): Promise<void> {
     await this.queue.run(async () => {
-      await deleteChecklistItem(this.services, item);
-      this.setState({ items: removeItem(this.state.items, item.id) });
+      await deleteChecklistItem(this.services, this.inspectionId, itemId);
+      this.setState({ items: removeItem(this.state.items, itemId) });
       await this.onWritten({ hasExpiryChanged: false });
     });
     // The item may have held the only invalid value.

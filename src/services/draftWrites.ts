@@ -1,6 +1,5 @@
 import { deleteWithFiles } from './recordFiles';
 import type { Services } from './services';
-import type { ChecklistItem } from '../domain/checklistItem';
 import { type DraftChanges, isSignedContentChanged } from '../domain/draftContent';
 import type { InspectionDetails } from '../domain/inspection';
 import {
@@ -25,9 +24,13 @@ export function writeDraftChanges(
 }
 
 /** Deletes the item with its photos and their files. */
-export function deleteChecklistItem(services: Services, item: ChecklistItem): Promise<void> {
+export function deleteChecklistItem(
+  services: Services,
+  inspectionId: string,
+  itemId: string,
+): Promise<void> {
   return deleteWithFiles(services, async (db) => {
-    await markContentEdited(db, item.inspectionId);
-    return deleteChecklistItemRow(db, item.id);
+    await markContentEdited(db, inspectionId);
+    return deleteChecklistItemRow(db, itemId);
   });
 }

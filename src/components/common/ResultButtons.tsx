@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useDevice } from '../../providers/servicesContext';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
@@ -22,6 +23,8 @@ interface ResultButtonsProps<Value> {
   options: readonly ResultOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** For short labels. In a compact layout, widths still follow the labels. */
+  hasEqualWidths?: boolean;
 }
 
 /** A segmented control of wide buttons. The chosen one fills with its color. */
@@ -30,10 +33,12 @@ export function ResultButtons<Value extends string>({
   options,
   value,
   onChange,
+  hasEqualWidths = false,
 }: ResultButtonsProps<Value>): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme().colors;
   const { system } = useDevice();
+  const isCompact = useIsCompactLayout();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -53,6 +58,7 @@ export function ResultButtons<Value extends string>({
             }}
             style={[
               styles.button,
+              hasEqualWidths && !isCompact && styles.equalWidth,
               isSelected && { backgroundColor: fillColor, borderColor: fillColor },
             ]}
           >
@@ -83,5 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
+  equalWidth: { flexBasis: 0 },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement, useMemo, useRef } from 'react';
+import { Fragment, type ReactElement, type RefObject, useMemo } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ChecklistItemCard } from './ChecklistItemCard';
@@ -12,7 +12,6 @@ import { useIncrementalCount } from '../../hooks/useIncrementalCount';
 import { t } from '../../i18n/translate';
 import type { DraftStore } from '../../services/draftStore';
 import { Button } from '../common/Button';
-import { ScrollContent } from '../common/Screen';
 
 export interface ChecklistProps {
   store: DraftStore;
@@ -24,6 +23,11 @@ export interface ChecklistProps {
   attemptNumber: number;
 }
 
+interface ChecklistCardsProps extends ChecklistProps {
+  scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  onAddItem: () => void;
+}
+
 // Not virtualized: a recycled card would lose the focus of its note.
 export function ChecklistCards({
   store,
@@ -31,16 +35,16 @@ export function ChecklistCards({
   previousItems,
   errorItemId,
   attemptNumber,
+  scrollRef,
   onAddItem,
-}: ChecklistProps & { onAddItem: () => void }): ReactElement {
-  const items = useDraftState(store, 'items');
+}: ChecklistCardsProps): ReactElement {
+  const items = useDraftState(store, (state) => state.items);
   const renderedCount = useIncrementalCount(items.length);
   const photosByItemId = useMemo(() => groupBy(photos, (photo) => photo.itemId), [photos]);
   const previousItemsByText = useMemo(() => indexNotableItems(previousItems), [previousItems]);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   return (
-    <ScrollContent ref={scrollRef}>
+    <>
       {items.slice(0, renderedCount).map((item, index) => (
         <Fragment key={item.id}>
           {item.id === errorItemId && <ScrollAnchor key={attemptNumber} scrollRef={scrollRef} />}
@@ -54,7 +58,9 @@ export function ChecklistCards({
           />
         </Fragment>
       ))}
-      <Button variant="tonal" icon="plus" label={t('editor.item.add')} onPress={onAddItem} />
-    </ScrollContent>
+      {renderedCount === items.length && (
+        <Button variant="tonal" icon="plus" label={t('editor.item.add')} onPress={onAddItem} />
+      )}
+    </>
   );
 }

@@ -33,7 +33,7 @@ export function ChecklistProgress({
 }: ChecklistProgressProps): ReactElement {
   const styles = useStyles();
   const dialogs = useDialogs();
-  const items = useDraftState(store, 'items');
+  const items = useDraftState(store, (state) => state.items);
   const unansweredIds = new Set(items.filter(({ result }) => result === null).map(({ id }) => id));
   const answeredCount = items.length - unansweredIds.size;
 

@@ -1,4 +1,5 @@
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useRef, useState } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { ChecklistCards, type ChecklistProps } from './ChecklistCards';
 import { ChecklistProgress } from './ChecklistProgress';
@@ -17,7 +18,8 @@ export const ChecklistTab = memo(function ChecklistTab(props: ChecklistProps): R
   const { store, attemptNumber } = props;
   const dialogs = useDialogs();
   const { system } = useDevice();
-  const items = useDraftState(store, 'items');
+  const isEmpty = useDraftState(store, (state) => state.items.length === 0);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   // A later attempt to complete ends reordering, so that its error can be seen.
   const [reorderingAttemptNumber, setReorderingAttemptNumber] = useState<number | null>(null);
   const isReordering = reorderingAttemptNumber === attemptNumber;
@@ -29,7 +31,7 @@ export const ChecklistTab = memo(function ChecklistTab(props: ChecklistProps): R
     store.changeItems((current) => appendItem(current, item));
   });
 
-  if (items.length === 0) {
+  if (isEmpty) {
     return (
       <ScrollContent>
         <EmptyState
@@ -52,7 +54,9 @@ export const ChecklistTab = memo(function ChecklistTab(props: ChecklistProps): R
       {isReordering ? (
         <ReorderChecklist store={store} />
       ) : (
-        <ChecklistCards {...props} onAddItem={addItem.run} />
+        <ScrollContent ref={scrollRef}>
+          <ChecklistCards {...props} scrollRef={scrollRef} onAddItem={addItem.run} />
+        </ScrollContent>
       )}
     </>
   );

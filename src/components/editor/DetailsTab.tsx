@@ -28,8 +28,8 @@ export const DetailsTab = memo(function DetailsTab({
   attemptNumber,
   ...basis
 }: DetailsTabProps): ReactElement {
-  const details = useDraftState(store, 'details');
-  const limits = useDraftState(store, 'limits');
+  const details = useDraftState(store, (state) => state.details);
+  const limits = useDraftState(store, (state) => state.limits);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const errors =
     errorField === null

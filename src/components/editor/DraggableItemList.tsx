@@ -27,7 +27,7 @@ function DraggableRow({ text, children }: { text: string; children: ReactNode })
         }}
         style={styles.dragArea}
       >
-        <Icon name="drag-vertical" />
+        <Icon name="drag-horizontal-variant" />
         <Text style={styles.text}>{text}</Text>
       </Pressable>
       {children}
@@ -88,7 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
     padding: spacing.xs,
     userSelect: 'none',

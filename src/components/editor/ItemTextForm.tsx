@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -7,6 +7,9 @@ import { itemTextSchema } from '../../domain/checklistItem';
 import { t } from '../../i18n/translate';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
+
+// Focusing an input that is still sliding into view makes the sheet jump.
+const FOCUS_DELAY_MS = 400;
 
 const formSchema = z.object({ text: itemTextSchema });
 
@@ -22,11 +25,16 @@ export function ItemTextForm({
   submitLabel,
   onSubmit,
 }: ItemTextFormProps): ReactElement {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { text: initialText },
   });
   const submit = (): void => void handleSubmit(({ text }) => onSubmit(text))();
+
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('text'), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
 
   return (
     <>
@@ -35,7 +43,6 @@ export function ItemTextForm({
         name="text"
         label={t('editor.item.text')}
         isInSheet
-        autoFocus
         multiline
         returnKeyType="done"
         submitBehavior="submit"

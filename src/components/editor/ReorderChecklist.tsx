@@ -9,7 +9,7 @@ import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
 export function ReorderChecklist({ store }: { store: DraftStore }): ReactElement {
-  const items = useDraftState(store, 'items');
+  const items = useDraftState(store, (state) => state.items);
 
   function move(fromIndex: number, toIndex: number): void {
     store.changeItems((current) => renumberItems(moveItem(current, fromIndex, toIndex)));

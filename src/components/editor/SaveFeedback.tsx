@@ -25,7 +25,7 @@ const INDICATORS: Record<SaveStatus, { icon: IconName; label: string }> = {
 
 /** For the header. */
 export function SaveIndicator({ store }: { store: DraftStore }): ReactElement {
-  const { icon, label } = INDICATORS[useDraftState(store, 'status')];
+  const { icon, label } = useDraftState(store, (state) => INDICATORS[state.status]);
   return (
     <View style={styles.indicator}>
       <Icon name={icon} size={16} color="headerTextSecondary" />
@@ -38,7 +38,7 @@ export function SaveIndicator({ store }: { store: DraftStore }): ReactElement {
 
 /** A banner, because a sheet would close the keyboard in the middle of a sentence. */
 export function SaveErrorBanner({ store }: { store: DraftStore }): ReactElement | null {
-  const error = useDraftState(store, 'saveError');
+  const error = useDraftState(store, (state) => state.saveError);
   const description =
     error === null
       ? null

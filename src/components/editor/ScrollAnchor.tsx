@@ -5,18 +5,21 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { spacing } from '../../theme/metrics';
 
+// Content above can still be loading on mount. Later shifts come from the user's own edits.
+const FOLLOW_LAYOUT_MS = 500;
+
 interface ScrollAnchorProps {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
-/** A direct child of `ScrollContent` that takes no space, and scrolls to itself once on mount. */
+/** A direct child of `ScrollContent` that takes no space, and scrolls to itself on mount. */
 export function ScrollAnchor({ scrollRef }: ScrollAnchorProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  const hasScrolledRef = useRef(false);
+  const firstLayoutTimeRef = useRef<number | null>(null);
 
   function scrollToAnchor({ nativeEvent }: LayoutChangeEvent): void {
-    if (hasScrolledRef.current) return;
-    hasScrolledRef.current = true;
+    firstLayoutTimeRef.current ??= Date.now();
+    if (Date.now() - firstLayoutTimeRef.current > FOLLOW_LAYOUT_MS) return;
     const y = nativeEvent.layout.y - spacing.lg;
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }

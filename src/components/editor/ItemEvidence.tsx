@@ -1,0 +1,83 @@
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findNoteError } from '../../domain/draftContent';
+import type { Photo } from '../../domain/photo';
+import { t } from '../../i18n/translate';
+import type { DraftStore } from '../../services/draftStore';
+import { spacing } from '../../theme/metrics';
+import { Button } from '../common/Button';
+import { TextField } from '../common/TextField';
+import { AddPhotoButton } from '../photos/AddPhotoButton';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+// A keystroke in the note must not render these.
+const MemoizedPhotoStrip = memo(PhotoStrip);
+const MemoizedAddPhotoButton = memo(AddPhotoButton);
+
+interface ItemEvidenceProps {
+  store: DraftStore;
+  itemId: string;
+  text: string;
+  note: string | null;
+  photos: Photo[] | undefined;
+  /** A failed item shows its note field without being asked. */
+  hasFailed: boolean;
+}
+
+/** An item's note and photos, or the links that add them. */
+export const ItemEvidence = memo(function ItemEvidence({
+  store,
+  itemId,
+  text,
+  note,
+  photos,
+  hasFailed,
+}: ItemEvidenceProps): ReactElement {
+  const [isNoteRequested, setIsNoteRequested] = useState(false);
+  const isNoteShown = isNoteRequested || note !== null || hasFailed;
+  const photoTarget = { inspectionId: store.inspectionId, itemId };
+
+  return (
+    <>
+      {isNoteShown && (
+        <TextField
+          label={t('editor.noteLabel', { text })}
+          isLabelHidden
+          placeholder={t('editor.notePlaceholder')}
+          multiline
+          autoFocus={isNoteRequested}
+          value={note ?? ''}
+          error={findNoteError(note)}
+          onChangeText={(value) => store.typeNote(itemId, value)}
+          onBlur={() => void store.save()}
+        />
+      )}
+      {photos && <MemoizedPhotoStrip {...photoTarget} photos={photos} isReadOnly={false} />}
+      {(!isNoteShown || !photos) && (
+        <View style={styles.links}>
+          {!isNoteShown && (
+            <Button
+              variant="link"
+              icon="note-plus-outline"
+              label={t('editor.addNote')}
+              onPress={() => setIsNoteRequested(true)}
+            />
+          )}
+          {!photos && <MemoizedAddPhotoButton {...photoTarget} />}
+        </View>
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The touch targets overlap the card's gap and padding.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    marginVertical: -10,
+    marginLeft: -spacing.xs,
+  },
+});
