@@ -1,4 +1,6 @@
-import { type Action, useAction } from './useAction';
+import { useState } from 'react';
+
+import { useAction } from './useAction';
 import { useWrite } from './useWrite';
 import { assertPhotoLimit, MAX_PHOTOS_PER_ITEM } from '../domain/photo';
 import { t } from '../i18n/translate';
@@ -7,13 +9,20 @@ import { useDevice } from '../providers/servicesContext';
 import { deleteCacheFiles } from '../services/cacheFiles';
 import { addPhotos, type PhotoSource, type PhotoTarget, pickImages } from '../services/photos';
 
+interface PhotoInput {
+  openPicker: () => void;
+  /** True while the picked images are resized and stored. */
+  isSaving: boolean;
+}
+
 /** Asks for a source, opens its picker and stores the result. `photoCount` is the item's so far. */
-export function useAddPhotos(target: PhotoTarget, photoCount: number): Action<[]> {
+export function useAddPhotos(target: PhotoTarget, photoCount: number): PhotoInput {
   const dialogs = useDialogs();
   const device = useDevice();
   const writePhotos = useWrite(addPhotos);
+  const [isSaving, setIsSaving] = useState(false);
 
-  return useAction(async () => {
+  const add = useAction(async () => {
     assertPhotoLimit(photoCount + 1);
     const maxCount = MAX_PHOTOS_PER_ITEM - photoCount;
     const source = await dialogs.choose<PhotoSource>({
@@ -35,8 +44,13 @@ export function useAddPhotos(target: PhotoTarget, photoCount: number): Action<[]
 
     // Some Android pickers ignore `maxCount`. The photos that fit are kept, and the rest refused.
     await deleteCacheFiles(device, images.slice(maxCount));
-    await writePhotos({ ...target, images: images.slice(0, maxCount) });
+    setIsSaving(true);
+    await writePhotos({ ...target, images: images.slice(0, maxCount) }).finally(() =>
+      setIsSaving(false),
+    );
     assertPhotoLimit(photoCount + images.length);
     device.system.playHaptic('success');
   });
+
+  return { openPicker: add.run, isSaving };
 }

@@ -7,14 +7,14 @@ import { Button } from '../common/Button';
 
 /** The link on an item that has no photos. */
 export function AddPhotoButton(target: PhotoTarget): ReactElement {
-  const addPhotos = useAddPhotos(target, 0);
+  const { openPicker, isSaving } = useAddPhotos(target, 0);
   return (
     <Button
       variant="link"
       icon="camera-plus-outline"
       label={t('photos.add')}
-      isLoading={addPhotos.isRunning}
-      onPress={addPhotos.run}
+      isLoading={isSaving}
+      onPress={openPicker}
     />
   );
 }

@@ -20,17 +20,17 @@ function AddPhotoTile({
 }: PhotoTarget & { photoCount: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const addPhotos = useAddPhotos(target, photoCount);
+  const { openPicker, isSaving } = useAddPhotos(target, photoCount);
   const isFull = photoCount >= MAX_PHOTOS_PER_ITEM;
 
   return (
     <Touchable
       aria-label={t('photos.add')}
-      aria-busy={addPhotos.isRunning}
-      onPress={addPhotos.run}
+      aria-busy={isSaving}
+      onPress={openPicker}
       style={styles.addTile}
     >
-      {addPhotos.isRunning ? (
+      {isSaving ? (
         <ActivityIndicator aria-hidden color={colors.tones.primary.color} />
       ) : (
         <Icon name="camera-plus-outline" color={isFull ? 'neutral' : 'primary'} />

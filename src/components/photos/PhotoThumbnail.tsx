@@ -37,7 +37,11 @@ export function PhotoThumbnail({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.thumbnail, isSelected && styles.selected]}
+      style={[
+        styles.thumbnail,
+        isSelected && styles.selected,
+        isSelected === false && styles.unselected,
+      ]}
     >
       <PhotoImage
         photo={photo}
@@ -51,4 +55,5 @@ export function PhotoThumbnail({
 const useStyles = createThemedStyles((colors) => ({
   thumbnail: { ...PHOTO_TILE_STYLE, backgroundColor: colors.tones.neutral.tint },
   selected: { borderWidth: 2, borderColor: colors.text },
+  unselected: { opacity: 0.55 },
 }));

@@ -1,6 +1,6 @@
 export const attachments = {
   addFirst: 'Attach the certificate',
-  addFirstHint: 'The engineer’s PDF, or a photo of the paper',
+  addFirstHint: 'The engineer’s PDF, or a photo',
   addAnother: 'Attach another file',
   added: '{{name}} attached',
   actions: 'Actions for {{name}}',
