@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildInspection, buildProperty, buildUnit } from '../../dev/builders';
+import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { getTileCounts } from '../dashboardQueries';
-import { renderApp } from '../renderApp';
+import { selectEditorTab } from '../editorActions';
+import { launchApp, renderApp } from '../renderApp';
+import { openTab, pickDate, pressButton, pressRadio, tapReminder } from '../userActions';
 
 // In 5 days, in 60 days, and yesterday.
 const EXPIRY_DATES = ['2027-01-14', '2027-03-10', '2027-01-08'];
@@ -11,8 +14,26 @@ function renderInspections(inspections) {
   return renderApp({ properties: [buildProperty()], units: [buildUnit()], inspections });
 }
 
+/** From the Inspections tab to the Details tab of a new gas draft with every item passed. */
+async function enterGasInspection(expiryDate: string) {
+  await pressButton('New inspection');
+  await pressRadio('Flat 1');
+  await pressRadio('Gas safety');
+  await pressButton('Start inspection');
+  await pressButton('Pass the rest');
+  await selectEditorTab('Details');
+  // The inspection date is still today, so a past expiry is invalid until the next step.
+  await pickDate('Expiry date', expiryDate);
+  await pickDate('Inspection date', '2026-06-01');
+}
+
 test('check 1: a fresh install shows 0, 0, 0 and "Add your first property"', async () => {
-  await renderApp();
+  const device = new FakeDevice();
+  device.reminderScheduler.permission = 'askable';
+  await launchApp(device);
+
+  await pressButton('Continue');
+  await pressButton('Not now');
 
   expect(getTileCounts()).toEqual({ overdue: 0, expiringSoon: 0, total: 0 });
   expect(screen.getByRole('button', { name: 'Add your first property' })).toBeOnTheScreen();
@@ -31,6 +52,35 @@ test.each(['draft', 'complete'])(
   },
 );
 
+test('check 7: counts three drafts created through the screens', async () => {
+  await renderInspections([]);
+  await openTab('Inspections');
+
+  for (const expiryDate of EXPIRY_DATES) {
+    await enterGasInspection(expiryDate);
+    await pressButton('Finish later');
+  }
+  await openTab('Dashboard');
+
+  expect(getTileCounts()).toEqual({ overdue: 1, expiringSoon: 1, total: 3 });
+});
+
+test('check 7: counts three inspections completed through the screens', async () => {
+  await renderInspections([]);
+  await openTab('Inspections');
+
+  for (const expiryDate of EXPIRY_DATES) {
+    await enterGasInspection(expiryDate);
+    await pressRadio(/^Pass$/);
+    await pressButton('Mark complete');
+    await pressButton('Back');
+  }
+  await openTab('Dashboard');
+
+  expect(screen.queryByText('In progress')).not.toBeOnTheScreen();
+  expect(getTileCounts()).toEqual({ overdue: 1, expiringSoon: 1, total: 3 });
+});
+
 describe('an expired gas record', () => {
   const expiredRecord = buildInspection({
     id: 'gas-a',
@@ -48,6 +98,17 @@ describe('an expired gas record', () => {
     await renderInspections([expiredRecord, renewal]);
 
     expect(getTileCounts()).toEqual({ overdue: 0, expiringSoon: 0, total: 2 });
+  });
+
+  test('is overdue again once its renewal is deleted', async () => {
+    const device = await renderInspections([expiredRecord, renewal]);
+
+    await tapReminder(device, 'gas-b');
+    await pressButton('More actions');
+    await pressButton('Delete');
+    await pressButton('Delete');
+
+    expect(getTileCounts()).toEqual({ overdue: 1, expiringSoon: 0, total: 1 });
   });
 
   test('is overdue while its renewal is a draft', async () => {

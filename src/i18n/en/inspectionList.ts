@@ -17,7 +17,7 @@ export const inspectionList = {
     message: 'Work through a checklist on site, or file a certificate you already hold.',
   },
   noProperties: {
-    message: 'Inspections belong to a property, so add one first.',
+    message: 'Every inspection belongs to a property. Add one to get started.',
     action: 'Add a property',
   },
 } as const;

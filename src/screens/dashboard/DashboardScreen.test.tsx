@@ -120,6 +120,17 @@ describe('missing records', () => {
     expect(screen.getByRole('button', { name: /Start an inspection/ })).toBeOnTheScreen();
   });
 
+  test('opens the draft of a missing record instead of starting another', async () => {
+    await renderApp({
+      properties: [buildProperty({ requiredTypes: ['gas'] })],
+      inspections: [buildInspection({ state: 'draft' })],
+    });
+
+    await pressButton('1 missing');
+
+    expect(screen.getByRole('button', { name: 'Mark complete' })).toBeOnTheScreen();
+  });
+
   test('shows the properties beyond the first three after See all', async () => {
     const properties = ['A', 'B', 'C', 'D'].map((id) => buildProperty({ id, name: `House ${id}` }));
     await renderApp({ properties });
@@ -177,6 +188,14 @@ test('shows how far a draft has got', async () => {
   });
 
   expect(screen.getByRole('button', { name: /Resume/ })).toHaveTextContent(/1 of 2 checked/);
+});
+
+test('resumes a draft in the editor', async () => {
+  await renderInspections(buildInspection({ state: 'draft' }));
+
+  await pressButton('Resume');
+
+  expect(screen.getByRole('button', { name: 'Mark complete' })).toBeOnTheScreen();
 });
 
 test('opens the coming expiries, grouped by month, from the chart', async () => {

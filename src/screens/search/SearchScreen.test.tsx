@@ -43,6 +43,18 @@ test.each(['sian', "o'brien"])('finds the tenant SIÂN O’Brien by "%s"', async
   expect(screen.getByText('SIÂN O’Brien')).toBeOnTheScreen();
 });
 
+test.each([
+  ['14 Alder Road', 'Alder House'],
+  ['SIÂN O’Brien', 'Flat 1'],
+])('opens the detail screen of the result "%s"', async (resultText, expectedHeading) => {
+  await openSearch();
+  await enterText('Search', 'alder');
+
+  await pressButton(resultText);
+
+  expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+});
+
 test('shows "No results" for "%"', async () => {
   await openSearch();
 
