@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { type Action, useAction } from './useAction';
+import { useAnnouncement } from './useAnnouncement';
 import { useOpenFile } from './useOpenFile';
 import type { InspectionRecord } from '../domain/records';
+import { t } from '../i18n/translate';
 import { useServices } from '../providers/servicesContext';
 import { createReportFile } from '../services/report/createReportFile';
 
@@ -28,6 +30,7 @@ export function useReportActions(record: InspectionRecord): ReportActions {
     if (!navigation.isFocused()) return;
     await (kind === 'view' ? openFile(file) : services.device.shareSheet.shareFile(file));
   });
+  useAnnouncement(print.isRunning ? t('report.printing') : undefined);
 
   function createAction(kind: ReportActionKind): Action<[]> {
     return { run: () => print.run(kind), isRunning: print.isRunning && lastKind === kind };

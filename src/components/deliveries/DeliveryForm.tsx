@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
+import { METHOD_ICONS } from './appearance';
 import { DELIVERY_METHODS, type DeliveryFields } from '../../domain/delivery';
 import type { Region } from '../../domain/region';
 import type { Unit } from '../../domain/unit';
 import { getDeliveryMethodName } from '../../i18n/describeTenantCopies';
-import { joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
-import { Card } from '../common/Card';
-import { Chip, ChipGroup } from '../common/Chip';
+import { Card, RowCard } from '../common/Card';
 import { DateField } from '../common/DateField';
-import { Field } from '../common/Field';
+import { FieldError } from '../common/Field';
+import { RadioRow, SwitchRow } from '../common/Row';
+import { Section } from '../common/Section';
 
 interface DeliveryFormProps {
   control: Control<DeliveryFields>;
@@ -22,6 +23,7 @@ export function DeliveryForm({ control, units, region }: DeliveryFormProps): Rea
   const date = useController({ control, name: 'deliveredDate' });
   const method = useController({ control, name: 'method' });
   const unitIds = useController({ control, name: 'unitIds' });
+  const unitError = unitIds.fieldState.error?.message;
 
   function toggleUnit(unitId: string): void {
     const { value, onChange } = unitIds.field;
@@ -38,35 +40,34 @@ export function DeliveryForm({ control, units, region }: DeliveryFormProps): Rea
           error={date.fieldState.error?.message}
           onChange={date.field.onChange}
         />
-        <Field label={t('deliveries.form.method')}>
-          <ChipGroup>
-            {DELIVERY_METHODS.map((option) => (
-              <Chip
-                key={option}
-                role="radio"
-                label={getDeliveryMethodName(option, region)}
-                isSelected={option === method.field.value}
-                onPress={() => method.field.onChange(option)}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
       </Card>
-      <Card>
-        <Field label={t('deliveries.form.units')} error={unitIds.fieldState.error?.message}>
-          <ChipGroup>
-            {units.map((unit) => (
-              <Chip
-                key={unit.id}
-                role="checkbox"
-                label={joinParts([unit.label, unit.tenantName])}
-                isSelected={unitIds.field.value.includes(unit.id)}
-                onPress={() => toggleUnit(unit.id)}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
-      </Card>
+      <Section title={t('deliveries.form.units')}>
+        <RowCard>
+          {units.map((unit) => (
+            <SwitchRow
+              key={unit.id}
+              title={unit.label}
+              subtitle={unit.tenantName}
+              value={unitIds.field.value.includes(unit.id)}
+              onChange={() => toggleUnit(unit.id)}
+            />
+          ))}
+        </RowCard>
+        {unitError !== undefined && <FieldError message={unitError} />}
+      </Section>
+      <Section title={t('deliveries.form.method')}>
+        <RowCard>
+          {DELIVERY_METHODS.map((option) => (
+            <RadioRow
+              key={option}
+              icon={METHOD_ICONS[option]}
+              title={getDeliveryMethodName(option, region)}
+              isSelected={option === method.field.value}
+              onPress={() => method.field.onChange(option)}
+            />
+          ))}
+        </RowCard>
+      </Section>
     </>
   );
 }

@@ -51,7 +51,7 @@ export function PendingCopies({ inspection, copies }: PendingCopiesProps): React
     }
     const emailButton = (
       <Button
-        variant="tonal"
+        variant="link"
         label={t('deliveries.pending.email')}
         accessibilityLabel={t('deliveries.pending.emailLabel', { unit: unit.label })}
         isLoading={email.isRunning && lastUnitId === unit.id}

@@ -1,5 +1,6 @@
 export const report = {
   title: 'Inspection report',
+  printing: 'Making the PDF',
   notRecorded: 'Not recorded',
   draftNotice: 'This inspection isn’t complete, so its results may still change.',
   renewedNotice: 'A later inspection on {{date}} has replaced this one.',
@@ -73,7 +74,7 @@ export const report = {
   },
   sentQuestion: {
     title: 'Did you send the email?',
-    message: 'Certday can’t tell whether it went. Yes records today’s copy for {{units}}.',
+    message: 'If you did, Certday records today’s date for {{units}}.',
     yes: 'Yes, I sent it',
     no: 'No',
   },

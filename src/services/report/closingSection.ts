@@ -65,21 +65,27 @@ function renderAdditions({ inspection, property, attachments }: ReportContent): 
   </section>`;
 }
 
-function renderFooter({ inspection: { type }, property, today }: ReportContent): Html {
+function renderFooter(
+  { inspection: { type }, property, today }: ReportContent,
+  identification: string,
+): Html {
   const sentences = [
     t('report.footer.purpose'),
     type === 'gas' || type === 'eicr' ? t('report.footer.disclaimer') : null,
     t('report.footer.madeWith', { date: formatDate(today, property.region, 'long') }),
   ];
-  return html`<footer>${joinParts(sentences, ' ')}</footer>`;
+  return html`<footer>
+    <p class="strong">${identification}</p>
+    <p>${joinParts(sentences, ' ')}</p>
+  </footer>`;
 }
 
-/** Everything after the checklist. */
-export function renderClosing(content: ReportContent): Html {
+/** Everything after the checklist. `identification` ties a signature on a later page to its record. */
+export function renderClosing(content: ReportContent, identification: string): Html {
   return html`${renderNotes(content.inspection.notes)}
     <section class="fields sign-off">
       ${renderField(t('report.signature.title'), renderSignature(content))}
       ${renderLandlord(content.landlord)}
     </section>
-    ${renderAdditions(content)} ${renderFooter(content)}`;
+    ${renderAdditions(content)} ${renderFooter(content, identification)}`;
 }

@@ -59,10 +59,12 @@ export function renderReport(content: ReportContent): Html {
   const { inspection, property } = content;
   const name = getInspectionName(inspection, property.region);
   const location = describeLocation(content);
+  const date = formatDate(inspection.inspectionDate, property.region, 'long');
+  const identification = joinParts([name, location, date]);
   const isDraft = inspection.state === 'draft';
 
   return renderPage({
-    title: joinParts([t('report.title'), name, location]),
+    title: identification,
     region: property.region,
     styles: REPORT_STYLES,
     watermark: isDraft ? t('labels.status.draft') : undefined,
@@ -78,7 +80,7 @@ export function renderReport(content: ReportContent): Html {
       renderDetails(content),
       renderFailedItems(content.items),
       renderChecklist(content),
-      renderClosing(content),
+      renderClosing(content, identification),
     ],
   });
 }

@@ -68,6 +68,9 @@ export const REPORT_STYLES = html`<style>
     font-size: 10px;
     color: ${textSecondary};
   }
+  figcaption span {
+    margin-right: 4px;
+  }
   time {
     white-space: nowrap;
   }
@@ -116,5 +119,12 @@ export const REPORT_STYLES = html`<style>
   }
   .additions .field {
     margin-top: 8px;
+  }
+  @media screen and (max-width: 520px) {
+    .overall-result {
+      order: 1;
+      width: 100%;
+      margin-top: 6px;
+    }
   }
 </style>`;
