@@ -61,7 +61,7 @@ export function SignaturePad({ drawing, onChange }: SignaturePadProps): ReactEle
 const useStyles = createThemedStyles((colors) => ({
   frame: {
     height: PREFERRED_SIZE.height,
-    minHeight: 130,
+    minHeight: 160,
     flexShrink: 1,
     borderWidth: 1,
     borderColor: colors.border,

@@ -43,6 +43,7 @@ test('stores the strokes with the canvas size and the time', async () => {
 test('stores a tap as a stroke of one point', async () => {
   const device = await openSignatureTab();
   emitTouch('onBegin', { x: 50, y: 60 });
+  emitTouch('onUpdate', { x: 50, y: 60 });
   emitTouch('onFinalize');
 
   await pressButton('Save');

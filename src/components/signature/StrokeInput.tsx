@@ -18,6 +18,9 @@ function createStrokeRecorder(onChange: StrokeListener, onEnd: StrokeListener): 
   let stroke: Stroke = [];
   return {
     appendPoint({ x, y }) {
+      // A finger at rest repeats its position, and a tap must remain one point.
+      const lastPoint = stroke.at(-1);
+      if (lastPoint?.x === x && lastPoint.y === y) return;
       stroke = [...stroke, { x, y }];
       onChange(stroke);
     },

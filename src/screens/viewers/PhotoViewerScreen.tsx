@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
@@ -72,9 +72,15 @@ function ItemPhotoViewer({ record, initialPhoto }: ItemPhotoViewerProps): ReactE
   );
 }
 
-export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): ReactElement {
+export function PhotoViewerScreen({
+  route,
+  navigation,
+}: RootScreenProps<'PhotoViewer'>): ReactElement {
   const { inspectionId, photoId } = route.params;
   const query = useInspectionRecord(inspectionId);
+
+  // From iOS 26 the back swipe covers the whole screen, and would take the gallery's swipes.
+  useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
   // Kept in state, so that the viewer stays open when this photo is deleted.
   const [initialPhoto, setInitialPhoto] = useState<Photo>();
