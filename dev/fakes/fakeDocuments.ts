@@ -21,7 +21,7 @@ export class FakePdfPrinter implements PdfPrinter {
   }
 }
 
-export interface SelectedDocument {
+interface SelectedDocument {
   name: string;
   bytes: Uint8Array;
 }

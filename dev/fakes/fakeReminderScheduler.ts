@@ -2,7 +2,7 @@ import type { NotificationPermission, ReminderScheduler } from '../../src/device
 
 const IOS_PENDING_LIMIT = 64;
 
-export interface FakeReminder {
+interface FakeReminder {
   id: string;
   inspectionId: string;
   fireAt: Date;
