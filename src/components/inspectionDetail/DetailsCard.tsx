@@ -42,8 +42,9 @@ function DetailRow({ label, value }: DetailRowProps): ReactElement {
 export function DetailsCard({ inspection, record }: Omit<DetailProps, 'portfolio'>): ReactElement {
   const { region } = inspection.property;
   const { notes } = record.inspection;
-  const reminderDates = useReminderDates(inspection).map((date) =>
-    formatDate(date, region, 'dayAndMonth'),
+  // The last date carries the year, which may be ten years ahead.
+  const reminderDates = useReminderDates(inspection).map((date, dateIndex, dates) =>
+    formatDate(date, region, dateIndex === dates.length - 1 ? 'short' : 'dayAndMonth'),
   );
   const details: [label: string, value: string | null][] = [
     [

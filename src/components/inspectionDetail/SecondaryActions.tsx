@@ -77,13 +77,7 @@ export function SecondaryActions({ inspection, record, portfolio }: DetailProps)
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.md,
-  },
+  tile: { flexGrow: 1, alignItems: 'center', gap: 6, padding: 10 },
   spinner: { height: DISC_SIZE },
   label: { textAlign: 'center' },
 });

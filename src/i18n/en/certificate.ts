@@ -1,6 +1,6 @@
 export const certificate = {
   title: 'File a certificate',
-  description: 'Already have one? Enter its dates and attach it',
+  description: 'If you already have the paperwork',
   renewalTitle: 'File the new certificate',
   checklistDiscards: 'The checklist starts without what you entered here.',
   useChecklist: 'Use the checklist instead',

@@ -32,7 +32,7 @@ export const renewal = {
     done: 'Record unlinked',
   },
   archive: {
-    description: 'Keeps the record, without warnings or reminders',
+    description: 'Keeps it, without warnings or reminders',
     done: 'Marked as no longer needed',
     bannerTitle: 'Kept for your records',
     bannerMessage: 'No warnings or reminders since {{date}}.',

@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { type FieldErrors, useController, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { CertificateFields } from '../../components/certificate/CertificateFields';
 import { PredecessorCard } from '../../components/certificate/PredecessorCard';
-import { Button } from '../../components/common/Button';
+import { type NextStep, SaveButtons } from '../../components/certificate/SaveButtons';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
@@ -34,8 +33,6 @@ import type { InspectionPreset, RootScreenProps } from '../../navigation/routes'
 import { useDialogs } from '../../providers/dialogsContext';
 import { fileCertificate } from '../../services/fileCertificate';
 import { spacing } from '../../theme/metrics';
-
-type NextStep = 'openRecord' | 'addAnother';
 
 interface CertificateFormProps {
   portfolio: Portfolio;
@@ -75,7 +72,13 @@ function CertificateForm({ portfolio, preset, predecessor }: CertificateFormProp
   const region = property?.region ?? settings.region;
 
   function scrollToFirstError(fieldErrors: FieldErrors<CertificateFormValues>): void {
-    scrollRef.current?.scrollTo({ y: fieldErrors.subject ? 0 : datesOffset - spacing.lg });
+    if (fieldErrors.subject) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else if (fieldErrors.dates ?? fieldErrors.overallResult ?? fieldErrors.certificateRef) {
+      scrollRef.current?.scrollTo({ y: datesOffset - spacing.md });
+    } else {
+      scrollRef.current?.scrollToEnd();
+    }
   }
 
   async function saveCertificate(values: CertificateFormValues, nextStep: NextStep): Promise<void> {
@@ -105,25 +108,7 @@ function CertificateForm({ portfolio, preset, predecessor }: CertificateFormProp
           subtitle={predecessor ? getTargetName(predecessor) : property?.name}
         />
       }
-      footer={
-        <View style={styles.buttons}>
-          {!predecessor && (
-            <Button
-              variant="tonal"
-              label={t('certificate.saveAndAddAnother')}
-              isDisabled={save.isRunning}
-              onPress={() => save.run('addAnother')}
-              style={styles.button}
-            />
-          )}
-          <Button
-            label={t('common.save')}
-            isLoading={save.isRunning}
-            onPress={() => save.run('openRecord')}
-            style={styles.button}
-          />
-        </View>
-      }
+      footer={<SaveButtons canAddAnother={!predecessor} isSaving={save.isRunning} onSave={save.run} />}
     >
       <ScrollContent ref={scrollRef}>
         {predecessor ? (
@@ -166,8 +151,3 @@ export function FileCertificateScreen({ route }: RootScreenProps<'FileCertificat
   if (portfolio.properties.length === 0) return <NoPropertiesScreen title={title} />;
   return <CertificateForm portfolio={portfolio} preset={route.params} predecessor={predecessor} />;
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, maxWidth: '100%' },
-});

@@ -1,0 +1,34 @@
+// The ways to New Inspection and to the actions of Inspection Detail.
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushUpdates, renderApp } from './renderApp';
+import { openTab, pressButton, pressElement, tapReminder } from './userActions';
+import { buildProperty } from '../dev/builders';
+import type { FakeDevice } from '../dev/fakes/fakeDevice';
+import type { Records } from '../src/domain/records';
+
+export async function openNewInspection(records: Partial<Records> = {}) {
+  const device = await renderApp({ properties: [buildProperty()], ...records });
+  await openTab('Inspections');
+  await pressElement(screen.getAllByRole('button', { name: 'New inspection' })[0]);
+  return device;
+}
+
+/** Opens `inspection-1`. */
+export async function openInspectionDetail(records: Partial<Records>, device?: FakeDevice) {
+  const launchedDevice = await renderApp({ properties: [buildProperty()], ...records }, device);
+  await tapReminder(launchedDevice);
+  return launchedDevice;
+}
+
+export async function chooseMenuAction(name: string) {
+  await pressButton('More actions');
+  await pressButton(name);
+}
+
+export async function doublePressButton(name: string) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+}
