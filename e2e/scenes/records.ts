@@ -60,6 +60,18 @@ async function unlinkWeaverGas(device) {
   );
 }
 
+/** Every way to the form needs a property, so the properties are deleted while it is open. */
+async function openNewInspectionWithoutProperties(page) {
+  await openNewInspection(page);
+  await tapReminder(page, 'weaver-epc');
+  await pressButton(page, 'More actions');
+  await page.evaluate(() =>
+    window.previewDevice.sqlConnection.executeSql('DELETE FROM properties', []),
+  );
+  await pressButton(page, /^No longer needed/);
+  await pressButton(page, 'Go back');
+}
+
 const detailScenes: Scene[] = [
   { name: 'inspection-detail', isMain: true, open: openDetail('weaver-1-gas-0') },
   { name: 'inspection-detail-checklist', isMain: true, open: scrollDetail('alder-2-gas', 2) },
@@ -120,6 +132,7 @@ const newInspectionScenes: Scene[] = [
       await pressRadio(page, /^Custom/);
     },
   },
+  { name: 'new-inspection-no-properties', open: openNewInspectionWithoutProperties },
   {
     name: 'new-inspection-long-text',
     data: 'long',

@@ -37,7 +37,10 @@ test.each([
   ['2025-06-01', ['2022', '2024', 'new', '2026']],
   ['2027-01-09', ['2022', '2024', '2026', 'new']],
 ])('inserts a record of %s by its date', async (inspectionDate, expectedIds) => {
-  const services = await seedInspections([...CHAIN, buildInspection({ id: 'new', inspectionDate })]);
+  const services = await seedInspections([
+    ...CHAIN,
+    buildInspection({ id: 'new', inspectionDate }),
+  ]);
 
   await services.database.write((db) => insertIntoChain(db, 'new', '2026'));
 

@@ -49,5 +49,7 @@ test('check 4: items can be added to a custom inspection', async () => {
   await pressButton('Add');
 
   expect(screen.getByText('Tank lid is sealed')).toBeOnTheScreen();
-  expect((await readRecords(device)).checklistItems).toMatchObject([{ text: 'Tank lid is sealed' }]);
+  expect((await readRecords(device)).checklistItems).toMatchObject([
+    { text: 'Tank lid is sealed' },
+  ]);
 });

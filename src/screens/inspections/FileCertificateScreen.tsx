@@ -108,7 +108,9 @@ function CertificateForm({ portfolio, preset, predecessor }: CertificateFormProp
           subtitle={predecessor ? getTargetName(predecessor) : property?.name}
         />
       }
-      footer={<SaveButtons canAddAnother={!predecessor} isSaving={save.isRunning} onSave={save.run} />}
+      footer={
+        <SaveButtons canAddAnother={!predecessor} isSaving={save.isRunning} onSave={save.run} />
+      }
     >
       <ScrollContent ref={scrollRef}>
         {predecessor ? (

@@ -248,7 +248,10 @@ describe('menu', () => {
   });
 
   test('Delete leaves no row or reminder', async () => {
-    const device = await openInspectionDetail({ inspections, checklistItems: [buildChecklistItem()] });
+    const device = await openInspectionDetail({
+      inspections,
+      checklistItems: [buildChecklistItem()],
+    });
 
     await chooseMenuAction('Delete');
     await pressButton('Delete');

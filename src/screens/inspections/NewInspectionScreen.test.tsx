@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
 import { doublePressButton, openNewInspection } from '../../../test/recordActions';
-import { flushUpdates, readRecords } from '../../../test/renderApp';
+import { flushUpdates, readRecords, setAppState } from '../../../test/renderApp';
 import { enterText, pickDate, pressButton, pressRadio } from '../../../test/userActions';
 
 const TWO_UNITS = [buildUnit(), buildUnit({ id: 'unit-2', label: 'Flat 2' })];
@@ -121,6 +121,18 @@ test('drops the custom name when a standard type is chosen', async () => {
   await pressRadio('Gas safety');
 
   expect(await startAndRead(device)).toMatchObject([{ type: 'gas', customTypeName: null }]);
+});
+
+test('leads to Property Form when there is no property', async () => {
+  const device = await openNewInspection();
+  await device.sqlConnection.executeSql('DELETE FROM properties', []);
+  // A new day makes the app read the portfolio again.
+  jest.setSystemTime(new Date('2027-01-10T12:00'));
+  await setAppState('active');
+
+  await pressButton('Add property');
+
+  expect(screen.getByLabelText('Property name')).toBeOnTheScreen();
 });
 
 test('carries its choices to File a certificate', async () => {
