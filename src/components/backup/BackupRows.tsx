@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { BACKUP_ICONS } from './backupIcons';
 import { useSettings } from '../../hooks/useSettings';
@@ -8,8 +8,8 @@ import { t } from '../../i18n/translate';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
 
-/** The backup and restore card in Settings. `children` are further rows of the same card. */
-export function BackupRows({ children }: PropsWithChildren): ReactElement {
+/** The backup and restore card in Settings. */
+export function BackupRows(): ReactElement {
   const navigation = useNavigation();
   const { region, lastFullBackupAt } = useSettings();
 
@@ -37,7 +37,6 @@ export function BackupRows({ children }: PropsWithChildren): ReactElement {
         subtitle={t('backup.rows.restoreHint')}
         onPress={() => navigation.navigate('Restore')}
       />
-      {children}
     </RowCard>
   );
 }

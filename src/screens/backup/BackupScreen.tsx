@@ -34,7 +34,8 @@ export function BackupScreen({ route }: RootScreenProps<'Backup'>): ReactElement
       header={<StackHeader title={t(`backup.kinds.${kind}`)} />}
       footer={!progress && <Button label={t('backup.create.action')} onPress={create.run} />}
     >
-      <ScrollContent>
+      {/* The key scrolls back to the top, where the progress is. */}
+      <ScrollContent key={progress ? 'progress' : 'intro'}>
         {progress && <TaskProgressCard progress={progress} onCancel={cancel} />}
         <BackupIntro kind={kind} canDeletePrevious={canDeletePrevious} />
       </ScrollContent>

@@ -62,21 +62,28 @@ export function RestoreReview({ backup, fileName, pick }: RestoreReviewProps): R
     if (await dialogs.confirm(describeConfirmation(date, phoneCounts))) await restore(backup);
   });
 
+  const footer = (
+    <>
+      <Button
+        label={t('backup.restore.action')}
+        icon="backup-restore"
+        isDisabled={pick.isRunning}
+        onPress={confirmAndRestore.run}
+      />
+      {!isPhoneEmpty && (
+        <Button
+          label={t('backup.restore.backUpFirst')}
+          variant="tonal"
+          onPress={() => navigation.navigate('Backup', { kind: 'full' })}
+        />
+      )}
+    </>
+  );
+
   return (
-    <Screen
-      header={<StackHeader title={t('backup.restore.title')} />}
-      footer={
-        !progress && (
-          <Button
-            label={t('backup.restore.action')}
-            icon="backup-restore"
-            isDisabled={pick.isRunning}
-            onPress={confirmAndRestore.run}
-          />
-        )
-      }
-    >
-      <ScrollContent>
+    <Screen header={<StackHeader title={t('backup.restore.title')} />} footer={!progress && footer}>
+      {/* The key scrolls back to the top, where the progress is. */}
+      <ScrollContent key={progress ? 'progress' : 'review'}>
         {progress && <TaskProgressCard progress={progress} onCancel={cancel} />}
         <BackupFileCard backup={summary} fileName={fileName} />
         <CountTable kind={summary.kind} backupCounts={summary.counts} phoneCounts={phoneCounts} />
@@ -90,19 +97,12 @@ export function RestoreReview({ backup, fileName, pick }: RestoreReviewProps): R
           />
         )}
         {!progress && !isPhoneEmpty && (
-          <>
-            <Banner
-              tone="warning"
-              icon="alert-outline"
-              title={t('backup.restore.replacesTitle')}
-              message={t('backup.restore.replacesMessage')}
-            />
-            <Button
-              label={t('backup.restore.backUpFirst')}
-              variant="tonal"
-              onPress={() => navigation.navigate('Backup', { kind: 'full' })}
-            />
-          </>
+          <Banner
+            tone="warning"
+            icon="alert-outline"
+            title={t('backup.restore.replacesTitle')}
+            message={t('backup.restore.replacesMessage')}
+          />
         )}
         {!progress && (
           <Button
