@@ -46,6 +46,7 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
+    './plugins/withoutDeviceTransfer.ts',
     './plugins/withoutICloudBackup.ts',
     './plugins/withoutPushEntitlement.ts',
     // Without scene support, an app built with Xcode 27 fails at launch on iOS 27 (expo/expo#46664).

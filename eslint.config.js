@@ -95,6 +95,7 @@ module.exports = defineConfig([
           'createDownloadTask',
           'createUploadTask',
         ].map((property) => ({ property, message: NETWORK_MESSAGE })),
+        { property: 'throwIfAborted', message: HERMES_MESSAGE },
         ...['RelativeTimeFormat', 'ListFormat'].map((property) => ({
           object: 'Intl',
           property,

@@ -40,6 +40,12 @@ describe('Android release manifest', () => {
     ]);
   });
 
+  test('refers to the rules that turn device transfer off', () => {
+    expect(release.manifest.application[0].$['android:dataExtractionRules']).toBe(
+      '@xml/data_extraction_rules',
+    );
+  });
+
   test('turns cloud backup off', () => {
     expect(release.manifest.application[0].$['android:allowBackup']).toBe('false');
   });

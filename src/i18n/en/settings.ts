@@ -50,7 +50,7 @@ export const settings = {
     sharingMessage: 'A report or export goes only where you send it.',
     backupTitle: 'Only a backup file moves your records',
     backupMessage:
-      'They are left out of iCloud and Google backups. Save a full backup somewhere safe, in case this phone is lost.',
+      'They are left out of iCloud and Google backups, and of phone-to-phone transfers. Save a full backup somewhere safe before you change phones, and in case this one is lost.',
     checklists: 'Checklists and dates',
     checklistsMessage:
       'The checklists and suggested dates are starting points, not legal advice. No engineer, electrician or lawyer has reviewed them, and local rules differ. The date on the certificate always wins.',
