@@ -42,6 +42,7 @@ export function DeliveryForm({ control, units, region }: DeliveryFormProps): Rea
         />
       </Card>
       <Section title={t('deliveries.form.units')}>
+        {unitError !== undefined && <FieldError message={unitError} />}
         <RowCard>
           {units.map((unit) => (
             <SwitchRow
@@ -53,7 +54,6 @@ export function DeliveryForm({ control, units, region }: DeliveryFormProps): Rea
             />
           ))}
         </RowCard>
-        {unitError !== undefined && <FieldError message={unitError} />}
       </Section>
       <Section title={t('deliveries.form.method')}>
         <RowCard>

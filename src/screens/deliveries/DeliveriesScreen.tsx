@@ -31,9 +31,8 @@ export function DeliveriesScreen({
   }
 
   const deliveries = listInspectionDeliveries(inspectionId, portfolio);
-  const pendingCopies = inspection.isCurrent
-    ? listPendingCopies(inspection, deliveries, portfolio)
-    : [];
+  const isDeliverable = inspection.isCurrent && inspection.state === 'complete';
+  const pendingCopies = isDeliverable ? listPendingCopies(inspection, deliveries, portfolio) : [];
   const hasUnits = listRecipientUnits(inspection, portfolio).length > 0;
   const header = (
     <StackHeader title={t('deliveries.title')} subtitle={describeSubject(inspection)} />

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '../../components/common/Button';
 import { StackHeader } from '../../components/common/Header';
@@ -49,17 +50,22 @@ function DeliveryEditor({
   });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const save = useAction(
-    form.handleSubmit(async ({ unitIds, ...fields }) => {
-      await writeDeliveries({
-        ...fields,
-        inspectionIds: [inspection.id],
-        units: units.filter(({ id }) => unitIds.includes(id)),
-      });
-      allowLeaving();
-      navigation.goBack();
-      dialogs.showSuccess(t('deliveries.recorded', { count: unitIds.length }));
-    }),
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  async function saveDeliveries({ unitIds, ...fields }: DeliveryFields): Promise<void> {
+    await writeDeliveries({
+      ...fields,
+      inspectionIds: [inspection.id],
+      units: units.filter(({ id }) => unitIds.includes(id)),
+    });
+    allowLeaving();
+    navigation.goBack();
+    dialogs.showSuccess(t('deliveries.recorded', { count: unitIds.length }));
+  }
+
+  // Both fields that can be invalid are at the top.
+  const save = useAction(() =>
+    form.handleSubmit(saveDeliveries, () => scrollRef.current?.scrollTo({ y: 0 }))(),
   );
 
   return (
@@ -69,7 +75,7 @@ function DeliveryEditor({
       }
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         <DeliveryForm control={form.control} units={units} region={inspection.property.region} />
       </ScrollContent>
     </Screen>
