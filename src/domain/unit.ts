@@ -49,7 +49,7 @@ export const newTenantFormSchema = tenantFormSchema.extend({
 export type UnitFormInput = TenantFormInput & Pick<Unit, 'label'>;
 
 /** Two units of a property cannot have labels with the same normalized form. */
-export function normalizeUnitLabel(label: string): string {
+function normalizeUnitLabel(label: string): string {
   return label.trim().toLowerCase();
 }
 

@@ -77,6 +77,18 @@ test('keeps the previous tenant’s name on an earlier delivery', async () => {
   expect((await readRecords(device)).deliveries).toMatchObject([{ recipientName: 'Tom Ellis' }]);
 });
 
+test('makes a delivered copy due again', async () => {
+  await saveNewTenant({
+    inspections: INSPECTIONS,
+    deliveries: [buildDelivery({ inspectionId: 'gas' })],
+  });
+
+  await pressButton('Done');
+  await pressButton('Gas safety');
+
+  expect(screen.getByText('New tenant: give them a copy now')).toBeOnTheScreen();
+});
+
 test('emails the certificates to the new tenant only', async () => {
   const device = await saveNewTenant({ inspections: INSPECTIONS });
 
