@@ -33,7 +33,11 @@ export function Chip({
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        trailingIcon && !isSelected && styles.withIcon,
+        isSelected && styles.selected,
+      ]}
     >
       {isSelected && <Icon name="check" size={16} color="primary" />}
       <Text color={isSelected ? 'primary' : 'text'} style={styles.label}>
@@ -62,6 +66,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  withIcon: { gap: 2, paddingRight: spacing.sm },
   selected: { borderColor: colors.tones.primary.color, backgroundColor: colors.tones.primary.tint },
   label: { flexShrink: 1, fontSize: 14 },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -6,7 +6,7 @@ import { List } from './List';
 import { Text } from './Text';
 import { spacing } from '../../theme/metrics';
 
-export interface ListGroup<Item> {
+interface ListGroup<Item> {
   /** Unique within the list. */
   title: string;
   items: readonly Item[];

@@ -47,7 +47,6 @@ export function FilteredInspections({ portfolio }: { portfolio: Portfolio }): Re
         {filterBar}
         <EmptyState
           icon="filter-outline"
-          tone="neutral"
           title={t('inspectionList.noMatch.title')}
           message={t('inspectionList.noMatch.message')}
           action={clearAction}

@@ -1,6 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { t } from '../../i18n/translate';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/theme';
@@ -16,6 +17,7 @@ const MAX_FONT_SCALE = 1.4;
 /** Looks like `SearchInput`, and opens the screen that has it. */
 export function SearchButton({ onPress }: { onPress: () => void }): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <Touchable aria-label={t('search.placeholder')} onPress={onPress} style={styles.bar}>
       <Icon name="magnify" />
@@ -25,7 +27,7 @@ export function SearchButton({ onPress }: { onPress: () => void }): ReactElement
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.placeholder}
       >
-        {t('search.placeholder')}
+        {isCompact ? t('search.label') : t('search.placeholder')}
       </Text>
     </Touchable>
   );

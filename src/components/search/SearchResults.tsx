@@ -35,7 +35,6 @@ export const SearchResults = memo(function SearchResults({
         <View>
           <EmptyState
             icon={hasWords ? 'magnify-close' : 'magnify'}
-            tone={hasWords ? 'neutral' : 'primary'}
             title={t(`search.${state}.title`)}
             message={t(`search.${state}.message`)}
           />
