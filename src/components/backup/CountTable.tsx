@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BackupKind } from '../../domain/backup/backupFileName';
 import {
@@ -19,10 +19,18 @@ interface CountTableProps {
   phoneCounts?: RecordCounts;
 }
 
+const MAX_INLINE_FONT_SCALE = 1.3;
+
+/** With large text, a label takes a line of its own above the counts. */
+function useIsStacked(): boolean {
+  return useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
+}
+
 function ColumnHeaders(): ReactElement {
+  const isStacked = useIsStacked();
   return (
     <View aria-hidden style={styles.row}>
-      <View style={styles.label} />
+      {!isStacked && <View style={styles.label} />}
       <Text variant="label" color="textSecondary" style={styles.value}>
         {t('backup.restore.inBackup')}
       </Text>
@@ -39,6 +47,7 @@ function CountRow({
   backupCounts,
   phoneCounts,
 }: CountTableProps & { tableName: SummaryTableName }): ReactElement {
+  const isStacked = useIsStacked();
   const label = t(`backup.contents.${tableName}`);
   const isOmitted = kind === 'light' && (tableName === 'photos' || tableName === 'attachments');
   const backupCount = isOmitted ? t('backup.contents.omitted') : backupCounts[tableName];
@@ -50,7 +59,7 @@ function CountRow({
 
   return (
     <View accessible role="group" aria-label={description} style={styles.row}>
-      <Text color="textSecondary" style={styles.label}>
+      <Text color="textSecondary" style={isStacked ? styles.stackedLabel : styles.label}>
         {label}
       </Text>
       <Text
@@ -78,7 +87,14 @@ export function CountTable(props: CountTableProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: 14, paddingVertical: 11 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
   label: { flex: 4 },
+  stackedLabel: { width: '100%' },
   value: { flex: 3, textAlign: 'right' },
 });

@@ -11,12 +11,12 @@ import { deleteOrphanFiles } from '../recordFiles';
 import type { Services } from '../services';
 import { withTemporaryDirectory } from '../temporaryFiles';
 
-export interface RestoreRequest {
+interface RestoreRequest {
   backup: Backup;
   control: TaskControl;
 }
 
-export interface RestoreOutcome {
+interface RestoreOutcome {
   areSettingsRestored: boolean;
   /** True when reminders are on and only lack a permission that can still be requested. */
   canOfferReminders: boolean;
@@ -75,5 +75,8 @@ export async function restoreBackup(
   // Every launch repeats these two, so a crash here loses nothing.
   const { permission } = await reminders.rebuildReminders();
   await deleteOrphanFiles(services);
-  return { areSettingsRestored, canOfferReminders: settings.remindersEnabled && permission === 'askable' };
+  return {
+    areSettingsRestored,
+    canOfferReminders: settings.remindersEnabled && permission === 'askable',
+  };
 }
