@@ -3,7 +3,7 @@ import { ItemTextForm } from './ItemTextForm';
 import { t } from '../../i18n/translate';
 import type { Choice, Dialogs } from '../../providers/dialogsContext';
 
-export type ItemEdit =
+type ItemEdit =
   { kind: 'rename'; text: string } | { kind: 'move'; toIndex: number } | { kind: 'delete' };
 
 interface ItemContext {
