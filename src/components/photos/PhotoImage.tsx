@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ImageViewProps } from '../../device/images';
 import type { Photo } from '../../domain/photo';
@@ -13,7 +13,7 @@ interface PhotoImageProps {
   placeholder: ReactElement;
 }
 
-/** Fills its parent. */
+/** Fills its parent, which describes the photo to screen readers. */
 export function PhotoImage({ photo, contentFit, placeholder }: PhotoImageProps): ReactElement {
   const { fileSystem, ImageView } = useDevice();
   const [failedUri, setFailedUri] = useState<string | null>(null);
@@ -21,12 +21,14 @@ export function PhotoImage({ photo, contentFit, placeholder }: PhotoImageProps):
 
   if (failedUri === uri) return placeholder;
   return (
-    <ImageView
-      uri={uri}
-      contentFit={contentFit}
-      style={styles.image}
-      onError={() => setFailedUri(uri)}
-    />
+    <View aria-hidden style={styles.image}>
+      <ImageView
+        uri={uri}
+        contentFit={contentFit}
+        style={styles.image}
+        onError={() => setFailedUri(uri)}
+      />
+    </View>
   );
 }
 

@@ -62,7 +62,8 @@ const useStyles = createThemedStyles((colors) => ({
   frame: {
     height: PREFERRED_SIZE.height,
     minHeight: 160,
-    flexShrink: 1,
+    // Shrinks to its minimum before its siblings shrink at all.
+    flexShrink: 1000,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.field,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openChecklist } from '../../../test/mediaActions';
 import { listStoredFileUris } from '../../../test/mediaRecords';
@@ -65,7 +65,12 @@ test('shows a placeholder when the file fails to load', async () => {
   await openChecklist({ photoCount: 1 });
   await pressButton('Photo 1 of 1');
 
-  fireEvent(screen.getByTestId('image-view'), 'error');
+  fireEvent(
+    within(screen.getByTestId('child-0')).getByTestId('image-view', {
+      includeHiddenElements: true,
+    }),
+    'error',
+  );
 
   expect(screen.getByText('This photo isn’t on this phone')).toBeOnTheScreen();
 });
