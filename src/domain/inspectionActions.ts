@@ -3,7 +3,7 @@ import type { InspectionEntry, Portfolio } from './portfolio';
 import { canRenew, listHistory, listLinkCandidates } from './renewalChain';
 import { getRepairDate } from './repair';
 
-export type PrimaryAction = 'continue' | 'renew' | 'recordRepair' | 'email';
+type PrimaryAction = 'continue' | 'renew' | 'recordRepair' | 'email';
 
 export type MenuAction =
   | 'reopen'
