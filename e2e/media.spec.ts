@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
-import { addLibraryPhotos, drawSignature, openEditor, openSignatureTab } from './mediaActions';
+import { openEditor } from './editorActions';
+import { addLibraryPhotos, drawSignature, openSignatureTab } from './mediaActions';
 import { openPreview, pressButton } from './preview';
 
 test.beforeEach(({ page }) => openPreview(page, { data: 'sample' }));

@@ -1,15 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { openTab, pressButton, tapReminder } from './preview';
+import { openEditor } from './editorActions';
+import { openTab, pressButton } from './preview';
 
-export const DRAFT_ID = 'alder-2-gas-draft';
-
-export async function openEditor(page: Page, inspectionId = DRAFT_ID) {
-  await tapReminder(page, inspectionId);
-  await pressButton(page, 'Edit');
-}
-
-export async function openSignatureTab(page: Page, inspectionId = DRAFT_ID) {
+export async function openSignatureTab(page: Page, inspectionId?: string) {
   await openEditor(page, inspectionId);
   await openTab(page, 'Signature');
 }

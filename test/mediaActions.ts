@@ -1,25 +1,16 @@
-import { screen } from '@testing-library/react-native';
-
+import { renderEditor } from './editorActions';
 import { buildMediaRecords } from './mediaRecords';
-import { renderApp } from './renderApp';
-import { pressButton, pressElement, tapReminder } from './userActions';
+import { openInspectionDetail } from './recordActions';
+import { pressButton } from './userActions';
 
 type MediaRecordOptions = Parameters<typeof buildMediaRecords>[0];
 
-export async function openInspectionDetail(options?: MediaRecordOptions) {
-  const device = await renderApp(buildMediaRecords(options));
-  await tapReminder(device);
-  return device;
+export function openAttachments(options?: MediaRecordOptions) {
+  return openInspectionDetail(buildMediaRecords(options));
 }
 
-export async function openChecklist(options?: MediaRecordOptions) {
-  const device = await openInspectionDetail(options);
-  await pressButton('Edit');
-  return device;
-}
-
-export async function selectEditorTab(name: 'Checklist' | 'Details' | 'Signature') {
-  await pressElement(screen.getByRole('tab', { name }));
+export function openChecklist(options?: MediaRecordOptions) {
+  return renderEditor(buildMediaRecords(options));
 }
 
 export async function addPhoto(source: 'Take a photo' | 'Choose from library') {

@@ -1,10 +1,5 @@
-import {
-  addLibraryPhotos,
-  chooseFiles,
-  drawSignature,
-  openEditor,
-  openSignatureTab,
-} from '../mediaActions';
+import { openEditor } from '../editorActions';
+import { addLibraryPhotos, chooseFiles, drawSignature, openSignatureTab } from '../mediaActions';
 import { pressButton, tapReminder } from '../preview';
 import type { Scene } from '../scene';
 

@@ -4,7 +4,7 @@ import { AppError } from './errors';
 import { idSchema, storedFileNameSchema, timestampSchema } from './fields';
 import { createFileName } from './fileNames';
 
-export const MAX_ATTACHMENTS_PER_INSPECTION = 10;
+const MAX_ATTACHMENTS_PER_INSPECTION = 10;
 export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
 /** Keeps the small print of a photographed certificate legible. */
 export const MAX_ATTACHMENT_PHOTO_WIDTH = 2000;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { addPhoto, openChecklist, openInspectionDetail } from '../../test/mediaActions';
+import { addPhoto, openChecklist, openAttachments } from '../../test/mediaActions';
 import { buildMediaRecords } from '../../test/mediaRecords';
 import { createCameraImage, UNREADABLE_IMAGE_BYTES } from '../../test/pickedFiles';
 import { readRecords, renderApp, restartApp } from '../../test/renderApp';
@@ -41,7 +41,7 @@ test('explains a pending photo that is unreadable', async () => {
 });
 
 test('attaches a pending certificate photo and reopens its inspection', async () => {
-  const device = await openInspectionDetail({ state: 'complete' });
+  const device = await openAttachments({ state: 'complete' });
 
   await killAppDuring(device, async () => {
     await pressButton(/Attach the certificate/);

@@ -11,7 +11,7 @@ const pickerTargetSchema = z.discriminatedUnion('kind', [
   // `inspectionId` is null in a form whose inspection has not been saved.
   z.object({ kind: z.literal('attachment'), inspectionId: z.string().nullable() }),
 ]);
-export type PickerTarget = z.output<typeof pickerTargetSchema>;
+type PickerTarget = z.output<typeof pickerTargetSchema>;
 
 /** Call before every use of the image picker. */
 export async function writePickerTarget(device: Device, target: PickerTarget): Promise<void> {

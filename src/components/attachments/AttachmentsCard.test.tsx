@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openInspectionDetail } from '../../../test/mediaActions';
+import { openAttachments } from '../../../test/mediaActions';
 import { buildMediaRecords, listStoredFileUris } from '../../../test/mediaRecords';
 import { PDF_BYTES, selectDocument, selectImages } from '../../../test/pickedFiles';
 import { readRecords, renderApp } from '../../../test/renderApp';
@@ -24,7 +24,7 @@ async function openWithMissingFile() {
 }
 
 test('attaches a file to a complete inspection', async () => {
-  const device = await openInspectionDetail({ state: 'complete' });
+  const device = await openAttachments({ state: 'complete' });
   selectDocument(device, 'Gas record.pdf');
 
   await attachFrom(/Choose a file/);
@@ -34,7 +34,7 @@ test('attaches a file to a complete inspection', async () => {
 });
 
 test('attaches a photo of a paper certificate', async () => {
-  const device = await openInspectionDetail();
+  const device = await openAttachments();
   selectImages(device, 1);
 
   await attachFrom(/Take a photo/);
@@ -47,7 +47,7 @@ test.each([
   ['That file is empty', () => new Uint8Array()],
   ['That file is too large', createOversizedPdf],
 ])('says "%s" and stores nothing', async (expectedText, createBytes) => {
-  const device = await openInspectionDetail();
+  const device = await openAttachments();
   selectDocument(device, 'scan.pdf', createBytes());
 
   await attachFrom(/Choose a file/);
@@ -57,7 +57,7 @@ test.each([
 });
 
 test('explains a full disk and stores nothing', async () => {
-  const device = await openInspectionDetail();
+  const device = await openAttachments();
   selectDocument(device, 'scan.pdf');
   device.fileSystem.isDiskFull = true;
 
@@ -69,7 +69,7 @@ test('explains a full disk and stores nothing', async () => {
 });
 
 test('refuses an eleventh attachment before asking for its source', async () => {
-  await openInspectionDetail({ attachmentCount: 10 });
+  await openAttachments({ attachmentCount: 10 });
 
   await pressButton(/Attach another file/);
 
@@ -77,7 +77,7 @@ test('refuses an eleventh attachment before asking for its source', async () => 
 });
 
 test('shares a copy under the display name', async () => {
-  const device = await openInspectionDetail({ attachmentCount: 1 });
+  const device = await openAttachments({ attachmentCount: 1 });
 
   await pressButton('Actions for gas-record.pdf');
   await pressButton(/Share/);
@@ -86,7 +86,7 @@ test('shares a copy under the display name', async () => {
 });
 
 test('deletes an attachment and its file after confirmation', async () => {
-  const device = await openInspectionDetail({ attachmentCount: 1 });
+  const device = await openAttachments({ attachmentCount: 1 });
 
   await pressButton('Actions for gas-record.pdf');
   await pressButton(/Delete/);

@@ -3,7 +3,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { buildSignature } from '../../../dev/builders';
 import { drawStroke } from '../../../test/drawSignature';
-import { openChecklist, selectEditorTab } from '../../../test/mediaActions';
+import { selectEditorTab } from '../../../test/editorActions';
+import { openChecklist } from '../../../test/mediaActions';
 import { readRecords } from '../../../test/renderApp';
 import { pressButton } from '../../../test/userActions';
 import * as signaturePath from '../../domain/signaturePath';
