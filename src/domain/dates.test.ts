@@ -1,5 +1,5 @@
 import { addDays, addMonths, countDaysBetween, toCalendarDate } from './dates';
-import { calendarDateSchema } from './fields';
+import { calendarDateSchema, timestampSchema } from './fields';
 
 test.each([
   ['2027-03-13', '2027-03-15'],
@@ -24,4 +24,8 @@ test.each(['2027-06-09T00:05', '2027-06-09T23:55'])('takes the local day of %s',
 
 test.each(['2027-02-29', '2027-02-31', '2027-1-9', '09/01/2027'])('rejects the date %s', (date) => {
   expect(calendarDateSchema.safeParse(date).success).toBe(false);
+});
+
+test('parses a timestamp with an offset to UTC', () => {
+  expect(timestampSchema.parse('2027-01-09T12:00:00+05:30')).toBe('2027-01-09T06:30:00.000Z');
 });

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 /** A local calendar day as `YYYY-MM-DD`. Such strings sort and compare chronologically. */
 export type CalendarDate = string;
 
-/** An instant in ISO 8601 format. */
+/** An instant in ISO 8601 format, in UTC. */
 export type Timestamp = string;
 
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';

@@ -49,6 +49,6 @@ export function createDeliveryFormSchema(
 export function compareLatestFirst(first: Delivery, second: Delivery): number {
   return (
     compareDates(second.deliveredDate, first.deliveredDate) ||
-    Date.parse(second.createdAt) - Date.parse(first.createdAt)
+    compareDates(second.createdAt, first.createdAt)
   );
 }

@@ -50,7 +50,10 @@ export const idSchema = z.string().min(1).max(MAX_LINE_LENGTH);
 
 export const calendarDateSchema = z.iso.date(t('validation.invalidDate'));
 
-export const timestampSchema = z.iso.datetime({ offset: true, error: t('validation.invalidDate') });
+/** Parses to UTC, so that timestamps compare as strings. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, error: t('validation.invalidDate') })
+  .transform((timestamp) => new Date(timestamp).toISOString());
 
 export const emailSchema = createTextSchema(MAX_LINE_LENGTH).regex(
   EMAIL_PATTERN,

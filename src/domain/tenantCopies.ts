@@ -45,8 +45,7 @@ export function listInspectionDeliveries(inspectionId: string, portfolio: Portfo
 export function isDeliveredToPresentTenant(delivery: Delivery, unit: Unit): boolean {
   if (delivery.unitId !== unit.id) return false;
   if (unit.tenantChangedAt === null) return true;
-  // Restored timestamps may have any UTC offset, so they do not compare as strings.
-  return Date.parse(delivery.createdAt) >= Date.parse(unit.tenantChangedAt);
+  return delivery.createdAt >= unit.tenantChangedAt;
 }
 
 function isCopyRequired({ isCurrent, state, type, property }: InspectionEntry): boolean {

@@ -19,8 +19,7 @@ export function useConfirmBackupSaved(): (backup: BackupIdentity) => Promise<boo
       confirmLabel: t('backup.savedQuestion.confirm'),
       cancelLabel: t('backup.savedQuestion.cancel'),
     });
-    const isNewest =
-      lastFullBackupAt === null || Date.parse(createdAt) > Date.parse(lastFullBackupAt);
+    const isNewest = lastFullBackupAt === null || createdAt > lastFullBackupAt;
     if (isSaved && kind === 'full' && isNewest) {
       await updateSettings({ lastFullBackupAt: createdAt });
     }
