@@ -33,7 +33,9 @@ function useObjectUrl(uri: string, onError: () => void): string | undefined {
 }
 
 export function PreviewImageView({ uri, onError, ...props }: ImageViewProps): ReactElement {
-  return <Image {...props} source={useObjectUrl(uri, onError)} alt="" onError={onError} />;
+  return (
+    <Image {...props} source={useObjectUrl(uri, onError)} accessibilityLabel="" onError={onError} />
+  );
 }
 
 export function PreviewDocumentView({ file, onError }: DocumentViewProps): ReactElement {

@@ -24,6 +24,7 @@ import type { System } from '../device/system';
 interface SheetState {
   id: string;
   title: string;
+  hasInput: boolean;
   content: ReactNode;
   /** False while the sheet slides out. */
   isOpen: boolean;
@@ -42,7 +43,11 @@ function createSheetOpener(
 ): Dialogs['openSheet'] {
   let resolvePreviousSheet: ((value: null) => void) | undefined;
 
-  return function openSheet<Value>({ title, renderContent }: SheetOptions<Value>) {
+  return function openSheet<Value>({
+    title,
+    hasInput = false,
+    renderContent,
+  }: SheetOptions<Value>) {
     return new Promise<Value | null>((resolve) => {
       const id = system.createId();
       function close(value: Value | null): void {
@@ -56,6 +61,7 @@ function createSheetOpener(
       setSheet({
         id,
         title,
+        hasInput,
         content: renderContent(close),
         isOpen: true,
         dismiss: () => close(null),
@@ -74,7 +80,14 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     function showNotice(message: string, action?: SnackbarAction): void {
       setSnackbar({ id: system.createId(), message, action });
     }
-    return createDialogs({ openSheet: createSheetOpener(setSheet, system), showNotice }, system);
+    return createDialogs(
+      {
+        openSheet: createSheetOpener(setSheet, system),
+        showNotice,
+        hideSnackbar: () => setSnackbar(null),
+      },
+      system,
+    );
   }, [system]);
 
   return (
@@ -94,6 +107,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
         <Sheet
           key={sheet.id}
           title={sheet.title}
+          hasInput={sheet.hasInput}
           isOpen={sheet.isOpen}
           onDismiss={sheet.dismiss}
           onClosed={() => setSheet((current) => (current?.id === sheet.id ? null : current))}

@@ -6,9 +6,13 @@ import { AppError } from '../domain/errors';
 import { describeError } from '../i18n/describeError';
 import { t } from '../i18n/translate';
 
-/** Builds the standard dialogs from the two primitives. */
+/** Builds the standard dialogs from the primitives. */
 export function createDialogs(
-  { openSheet, showNotice }: Pick<Dialogs, 'openSheet' | 'showNotice'>,
+  {
+    openSheet,
+    showNotice,
+    hideSnackbar,
+  }: Pick<Dialogs, 'openSheet' | 'showNotice' | 'hideSnackbar'>,
   system: System,
 ): Dialogs {
   async function confirm({ title, ...options }: ConfirmOptions): Promise<boolean> {
@@ -54,5 +58,6 @@ export function createDialogs(
       showNotice(message, action);
     },
     showNotice,
+    hideSnackbar,
   };
 }

@@ -3,6 +3,8 @@ import { createContext, type ReactNode, useContext } from 'react';
 
 export interface SheetOptions<Value> {
   title: string;
+  /** Keeps a stray tap or swipe from closing the sheet and losing typed text. */
+  hasInput?: boolean;
   /** Called once. Content that changes is a component with its own state. */
   renderContent: (close: (value: Value | null) => void) => ReactNode;
 }
@@ -46,6 +48,7 @@ export interface Dialogs {
   showSuccess: (message: string, action?: SnackbarAction) => void;
   /** A snackbar alone. */
   showNotice: (message: string, action?: SnackbarAction) => void;
+  hideSnackbar: () => void;
 }
 
 export const DialogsContext = createContext<Dialogs | null>(null);

@@ -10,16 +10,25 @@ interface CardProps {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
   accessibilityLabel?: string;
+  /** For a pressable card whose action is running. */
+  isBusy?: boolean;
 }
 
 /** A padded card whose children are stacked with a gap. */
-export function Card({ children, style, onPress, accessibilityLabel }: CardProps): ReactElement {
+export function Card({
+  children,
+  style,
+  onPress,
+  accessibilityLabel,
+  isBusy,
+}: CardProps): ReactElement {
   const styles = useStyles();
   if (!onPress) return <View style={[styles.card, styles.padded, style]}>{children}</View>;
   return (
     <Touchable
       onPress={onPress}
       aria-label={accessibilityLabel}
+      aria-busy={isBusy}
       style={[styles.card, styles.padded, style]}
     >
       {children}

@@ -5,6 +5,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 
@@ -27,9 +28,11 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  // On the smallest phones, the action needs the picture's space to be in sight.
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
-      <IconDisc icon={icon} tone={tone} size={112} />
+      {!isCompact && <IconDisc icon={icon} tone={tone} size={112} />}
       <View style={styles.texts}>
         <Text variant="title" role="heading" style={styles.centered}>
           {title}

@@ -34,7 +34,6 @@ function NotFound(): ReactElement {
   return (
     <EmptyState
       icon="file-search-outline"
-      tone="neutral"
       title={t('common.notFound.title')}
       message={t('common.notFound.message')}
       action={{ label: t('common.notFound.action'), onPress: () => navigation.goBack() }}

@@ -10,6 +10,9 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 
+// About two lines of the width that a badge leaves.
+const MAX_LENGTH_BESIDE_BADGE = 48;
+
 interface RowContentProps {
   title: string;
   /** One or more lines under the title. Empty lines are skipped. */
@@ -17,7 +20,7 @@ interface RowContentProps {
   icon?: IconName;
   /** Colors the icon, and for `danger` the title too. */
   tone?: Tone;
-  /** A pill. It moves under the text when the layout is compact. */
+  /** A pill. It moves under the text when the layout is compact or the text is long. */
   badge?: ReactNode;
   trailing?: ReactNode;
 }
@@ -33,6 +36,10 @@ export function RowContent({
 }: RowContentProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const lines = [subtitle].flat().filter(Boolean);
+  const hasLongText = [title, ...lines].some(
+    (line) => (line?.length ?? 0) > MAX_LENGTH_BESIDE_BADGE,
+  );
+  const isBadgeStacked = isCompact || hasLongText;
   return (
     <View style={styles.content}>
       {icon && <IconDisc icon={icon} tone={tone} />}
@@ -45,9 +52,9 @@ export function RowContent({
             {line}
           </Text>
         ))}
-        {isCompact && badge && <View style={styles.stackedBadge}>{badge}</View>}
+        {isBadgeStacked && badge && <View style={styles.stackedBadge}>{badge}</View>}
       </View>
-      {!isCompact && badge}
+      {!isBadgeStacked && badge}
       {trailing}
     </View>
   );

@@ -17,7 +17,7 @@ import { createThemedStyles } from '../../theme/theme';
 
 const ANIMATION_CONFIG = { duration: 220 };
 
-function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }): ReactElement {
   return (
     <BottomSheetBackdrop
       {...props}
@@ -30,8 +30,13 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} pressBehavior="none" />;
+}
+
 interface SheetProps extends PropsWithChildren {
   title: string;
+  hasInput: boolean;
   /** Becomes false once, which slides the sheet out. */
   isOpen: boolean;
   onDismiss: () => void;
@@ -40,7 +45,14 @@ interface SheetProps extends PropsWithChildren {
 }
 
 /** Rendered by `DialogProvider`. Open one with `useDialogs`. */
-export function Sheet({ title, isOpen, onDismiss, onClosed, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  hasInput,
+  isOpen,
+  onDismiss,
+  onClosed,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
@@ -67,12 +79,12 @@ export function Sheet({ title, isOpen, onDismiss, onClosed, children }: SheetPro
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={ANIMATION_CONFIG}
-        enablePanDownToClose
+        enablePanDownToClose={!hasInput}
         keyboardBlurBehavior="restore"
         topInset={insets.top + spacing.xl}
         handleComponent={null}
         backgroundComponent={null}
-        backdropComponent={Backdrop}
+        backdropComponent={hasInput ? InertBackdrop : Backdrop}
         style={styles.sheet}
         onClose={() => {
           onDismiss();

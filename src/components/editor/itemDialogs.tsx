@@ -35,6 +35,7 @@ function listActions({ index, itemCount }: ItemContext): Choice<ItemAction>[] {
 export function requestNewItemText(dialogs: Dialogs): Promise<string | null> {
   return dialogs.openSheet<string>({
     title: t('editor.item.addTitle'),
+    hasInput: true,
     renderContent: (close) => (
       <ItemTextForm initialText="" submitLabel={t('editor.item.addConfirm')} onSubmit={close} />
     ),
@@ -44,6 +45,7 @@ export function requestNewItemText(dialogs: Dialogs): Promise<string | null> {
 async function requestRename(dialogs: Dialogs, item: ItemContext): Promise<ItemEdit | null> {
   const text = await dialogs.openSheet<string>({
     title: t('editor.item.renameTitle'),
+    hasInput: true,
     renderContent: (close) => (
       <ItemTextForm
         initialText={item.text}

@@ -78,6 +78,8 @@ export function useCompleteInspection(options: CompletionOptions): Action<[]> {
   }
 
   return useAction(async () => {
+    // The Undo snackbar would cover an error at the bottom of the form.
+    dialogs.hideSnackbar();
     const status = await store.save();
     const state = store.getState();
     if (status === 'failed') throw state.saveError;
