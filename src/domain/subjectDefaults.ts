@@ -14,9 +14,9 @@ export function createDefaultSubject(
   return {
     propertyId: preset.propertyId ?? onlyProperty?.id ?? '',
     unitId: preset.unitId ?? null,
-    isCommonAreaOnly: false,
+    isCommonAreaOnly: preset.isCommonAreaOnly ?? false,
     type: preset.type ?? 'gas',
-    customTypeName: null,
+    customTypeName: preset.customTypeName ?? null,
   };
 }
 

@@ -2,7 +2,9 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { SharedFile } from '../device/documents';
-import type { InspectionType, StandardType } from '../domain/inspectionType';
+import type { CalendarDate } from '../domain/dates';
+import type { InspectionSubject } from '../domain/inspection';
+import type { StandardType } from '../domain/inspectionType';
 import type { Region } from '../domain/region';
 import type { InspectionStatus } from '../domain/status';
 
@@ -15,11 +17,7 @@ export type TabParams = {
 };
 
 /** The choices already made when an inspection is started. A null `unitId` is the whole property. */
-export interface InspectionPreset {
-  propertyId?: string;
-  unitId?: string | null;
-  type?: InspectionType;
-}
+export type InspectionPreset = Partial<InspectionSubject>;
 
 export type RootParams = {
   Onboarding: undefined;
@@ -34,7 +32,9 @@ export type RootParams = {
   NewTenant: { unitId: string };
 
   NewInspection: InspectionPreset | undefined;
-  FileCertificate: (InspectionPreset & { renewedInspectionId?: string }) | undefined;
+  FileCertificate:
+    | (InspectionPreset & { inspectionDate?: CalendarDate; renewedInspectionId?: string })
+    | undefined;
   InspectionEdit: { inspectionId: string; tab?: 'checklist' | 'details' | 'signature' };
   InspectionDetail: { inspectionId: string };
   Deliveries: { inspectionId: string };

@@ -29,14 +29,14 @@ import { useSettings } from '../../hooks/useSettings';
 import { useWrite } from '../../hooks/useWrite';
 import { getTargetName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
-import type { InspectionPreset, RootScreenProps } from '../../navigation/routes';
+import type { RootParams, RootScreenProps } from '../../navigation/routes';
 import { useDialogs } from '../../providers/dialogsContext';
 import { fileCertificate } from '../../services/fileCertificate';
 import { spacing } from '../../theme/metrics';
 
 interface CertificateFormProps {
   portfolio: Portfolio;
-  preset?: InspectionPreset;
+  preset: RootParams['FileCertificate'];
   /** The record that is being renewed, whose subject the certificate keeps. */
   predecessor: InspectionEntry | null;
 }
@@ -57,7 +57,10 @@ function CertificateForm({ portfolio, preset, predecessor }: CertificateFormProp
     defaultValues: createCertificateFormValues(
       predecessor
         ? createRenewalFields(predecessor, today)
-        : { ...createDefaultSubject(portfolio, preset), inspectionDate: today },
+        : {
+            ...createDefaultSubject(portfolio, preset),
+            inspectionDate: preset?.inspectionDate ?? today,
+          },
     ),
   });
   const { isDirty, errors } = form.formState;
@@ -148,8 +151,9 @@ export function FileCertificateScreen({ route }: RootScreenProps<'FileCertificat
   const predecessor =
     predecessorId === undefined ? null : portfolio?.inspectionsById.get(predecessorId);
 
-  if (!portfolio || predecessor === undefined)
+  if (!portfolio || predecessor === undefined) {
     return <FallbackScreen title={title} query={query} />;
+  }
   if (portfolio.properties.length === 0) return <NoPropertiesScreen title={title} />;
   return <CertificateForm portfolio={portfolio} preset={route.params} predecessor={predecessor} />;
 }

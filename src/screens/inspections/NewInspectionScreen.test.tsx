@@ -145,3 +145,13 @@ test('carries its choices to File a certificate', async () => {
   expect(screen.getByRole('radio', { name: 'Flat 2' })).toBeChecked();
   expect(screen.getByRole('radio', { name: 'EICR' })).toBeChecked();
 });
+
+test('carries a typed custom name to File a certificate', async () => {
+  await openNewInspection();
+  await pressRadio('Custom');
+  await enterText('Custom type name', 'Legionella');
+
+  await pressButton('File a certificate');
+
+  expect(screen.getByLabelText('Custom type name')).toHaveDisplayValue('Legionella');
+});

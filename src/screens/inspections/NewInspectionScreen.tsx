@@ -78,8 +78,8 @@ function NewInspectionForm({ portfolio, preset }: NewInspectionFormProps): React
   }
 
   function openCertificateForm(): void {
-    const { unitId, type } = subject;
-    const choices: InspectionPreset = { propertyId: property?.id, unitId, type };
+    const choices = { ...subject, propertyId: property?.id, inspectionDate: date };
+    allowLeaving();
     navigation.dispatch(StackActions.replace('FileCertificate', choices));
   }
 
