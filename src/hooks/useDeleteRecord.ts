@@ -30,7 +30,11 @@ export function useDeleteRecord(): (deletion: Deletion) => Promise<void> {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const { database } = useServices();
-  const writeDeletion = useWrite(deleteRecord);
+  const writeDeletion = useWrite(async (services, scope: RecordScope) => {
+    await deleteRecord(services, scope);
+    // Before the queries refresh, which would show this screen as not found.
+    navigation.goBack();
+  });
 
   return async function confirmAndDelete({ name, unitCount = 0, inspectionCount = 0, ...scope }) {
     const files = await database.read((db) => listStoredFiles(db, scope));
@@ -49,7 +53,6 @@ export function useDeleteRecord(): (deletion: Deletion) => Promise<void> {
     if (!isConfirmed) return;
 
     await writeDeletion(scope);
-    navigation.goBack();
     dialogs.showSuccess(t('common.deletion.done', { name }));
   };
 }
