@@ -9,7 +9,7 @@ import { openServices } from '../src/services/services';
 import { readAllRecords } from '../src/storage/allRecords';
 
 /** The local time at which every screen test starts: a Saturday. */
-export const DEFAULT_NOW = '2027-01-09T12:00';
+const DEFAULT_NOW = '2027-01-09T12:00';
 
 const FLUSH_STEP_MS = 10;
 const FLUSH_STEP_COUNT = 4;

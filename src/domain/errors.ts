@@ -1,4 +1,4 @@
-export type AppErrorCode =
+type AppErrorCode =
   | 'storageFull'
   | 'databaseTooNew'
   | 'recordNotFound'

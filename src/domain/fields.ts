@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { t } from '../i18n/translate';
 
-export const MAX_LINE_LENGTH = 200;
+const MAX_LINE_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 5000;
 
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;

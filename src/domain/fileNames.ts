@@ -9,7 +9,7 @@ function countUtf8Bytes(text: string): number {
 }
 
 /** Makes user text safe as part of a file name. Three parts and an extension fit in one name. */
-export function sanitizeFileNamePart(text: string): string {
+function sanitizeFileNamePart(text: string): string {
   const safeText = text.replace(UNSAFE_CHARACTER_PATTERN, ' ').replace(/\s+/g, ' ');
   let namePart = '';
   for (const character of safeText) {

@@ -11,7 +11,7 @@ interface ExpiringRecord {
   isCurrent: boolean;
 }
 
-export interface PlannedReminder<Inspection> {
+interface PlannedReminder<Inspection> {
   inspection: Inspection;
   daysBeforeExpiry: number;
   fireAt: Date;

@@ -20,7 +20,7 @@ const STATUSES_WORST_FIRST = [
 export type CurrentStatus = (typeof STATUSES_WORST_FIRST)[number];
 
 /** Computed once per list, so that each row costs two string comparisons. */
-export interface StatusBoundaries {
+interface StatusBoundaries {
   today: CalendarDate;
   lastExpiringDate: CalendarDate;
 }

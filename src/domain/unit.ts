@@ -46,7 +46,7 @@ export const newTenantFormSchema = tenantFormSchema.extend({
   tenantName: createRequiredTextSchema(t('units.tenant.nameRequired')),
 });
 
-export type UnitFormInput = TenantFormInput & Pick<Unit, 'label'>;
+type UnitFormInput = TenantFormInput & Pick<Unit, 'label'>;
 
 /** Two units of a property cannot have labels with the same normalized form. */
 function normalizeUnitLabel(label: string): string {

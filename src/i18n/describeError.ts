@@ -1,7 +1,7 @@
 import { t } from './translate';
 import { AppError, isStorageFullError } from '../domain/errors';
 
-export interface ErrorDescription {
+interface ErrorDescription {
   title: string;
   message: string;
 }

@@ -2,7 +2,7 @@ import type { Services } from './services';
 import type { Region } from '../domain/region';
 import { markOnboardingComplete, updateSettings } from '../storage/settingsStore';
 
-export interface OnboardingAnswers {
+interface OnboardingAnswers {
   region: Region;
   shouldRequestPermission: boolean;
 }

@@ -96,6 +96,15 @@ test('announces progress while the report is being generated', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Making the PDF');
 });
 
+test('marks the action as busy while the report is being generated', async () => {
+  const device = await openInspection();
+  device.pdfPrinter.printToFile = () => new Promise(() => undefined);
+
+  await pressButton('Generate PDF');
+
+  expect(screen.getByRole('button', { name: 'Generate PDF' })).toBeBusy();
+});
+
 test('says so when the PDF cannot be made', async () => {
   const device = await openInspection();
   device.pdfPrinter.isFailing = true;

@@ -5,6 +5,7 @@ import { useAction } from '../../hooks/useAction';
 import { usePickAttachment } from '../../hooks/usePickAttachment';
 import { describeAttachment } from '../../i18n/describeAttachment';
 import { t } from '../../i18n/translate';
+import { AddAttachmentRow } from '../attachments/AddAttachmentRow';
 import { RowCard } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
@@ -24,7 +25,6 @@ export function PendingAttachmentsCard({
     const attachment = await pickAttachment(value.length);
     if (attachment) onChange([...value, attachment]);
   });
-  const isEmpty = value.length === 0;
 
   return (
     <RowCard>
@@ -44,13 +44,7 @@ export function PendingAttachmentsCard({
           }
         />
       ))}
-      <Row
-        icon={isEmpty ? 'paperclip' : 'plus'}
-        title={isEmpty ? t('attachments.addFirst') : t('attachments.addAnother')}
-        subtitle={isEmpty ? t('attachments.addFirstHint') : null}
-        trailing={null}
-        onPress={add.run}
-      />
+      <AddAttachmentRow isFirst={value.length === 0} action={add} />
     </RowCard>
   );
 }

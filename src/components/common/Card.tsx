@@ -36,7 +36,7 @@ export function Card({
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 

@@ -32,6 +32,7 @@ function ActionTile({ label, icon, isLoading, onPress }: ActionTileProps): React
   return (
     <Card
       accessibilityLabel={label}
+      isBusy={isLoading}
       onPress={onPress}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
