@@ -6,6 +6,8 @@ export type CalendarDate = string;
 /** An instant in ISO 8601 format, in UTC. */
 export type Timestamp = string;
 
+export const MONTHS_PER_YEAR = 12;
+
 const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
 /** Returns the local calendar day on which an instant falls. */

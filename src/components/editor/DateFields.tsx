@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CalendarDate } from '../../domain/dates';
+import { type CalendarDate, MONTHS_PER_YEAR } from '../../domain/dates';
 import {
   type ExpiryBasis,
   type ExpirySuggestion,
@@ -20,8 +20,6 @@ import { DateField } from '../common/DateField';
 import { Columns, Field, FieldError } from '../common/Field';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
-
-const MONTHS_PER_YEAR = 12;
 
 type DatePair = Pick<Inspection, 'inspectionDate' | 'expiryDate'>;
 

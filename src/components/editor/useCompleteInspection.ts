@@ -11,8 +11,8 @@ import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 import { useDevice } from '../../providers/servicesContext';
+import { completeInspection } from '../../services/completeInspection';
 import type { DraftStore } from '../../services/draftStore';
-import { updateInspection } from '../../storage/inspectionRepository';
 import { useOfferRenewalLink } from '../renewal/useOfferRenewalLink';
 
 interface CompletionOptions {
@@ -47,9 +47,7 @@ export function useCompleteInspection(options: CompletionOptions): Action<[]> {
   const { system } = useDevice();
   const offerRenewalLink = useOfferRenewalLink();
   const showDetail = useShowDetail();
-  const writeCompleteState = useWrite(({ database }, inspectionId: string) =>
-    database.write((db) => updateInspection(db, inspectionId, { state: 'complete' })),
-  );
+  const writeCompleteState = useWrite(completeInspection);
 
   async function confirmOverallResult(): Promise<boolean> {
     const failureCount = countFailuresUnderPass(store.getState());

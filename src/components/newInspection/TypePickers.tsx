@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { CalendarDate } from '../../domain/dates';
+import { type CalendarDate, MONTHS_PER_YEAR } from '../../domain/dates';
 import { suggestExpiryDates } from '../../domain/expirySuggestions';
 import {
   INSPECTION_TYPES,
@@ -18,8 +18,6 @@ import { RowCard } from '../common/Card';
 import { Chip, ChipGroup } from '../common/Chip';
 import { RadioRow } from '../common/Row';
 import { TYPE_ICONS } from '../inspections/appearance';
-
-const MONTHS_PER_YEAR = 12;
 
 export interface TypePickerProps {
   region: Region;

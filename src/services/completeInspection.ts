@@ -1,0 +1,9 @@
+import type { Services } from './services';
+import { updateInspection } from '../storage/inspectionRepository';
+
+/** Also tracks an archived draft again, or completing a renewal would leave no current record. */
+export function completeInspection({ database }: Services, inspectionId: string): Promise<void> {
+  return database.write((db) =>
+    updateInspection(db, inspectionId, { state: 'complete', archivedAt: null }),
+  );
+}
