@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from './database';
+import { selectAsJson } from './jsonRow';
 import { checklistItems, inspections } from './schema';
 import type { ItemResult } from '../domain/checklistItem';
 import { createTimestamp } from '../domain/dates';
@@ -24,19 +25,18 @@ function countItemsWithResult(result: ItemResult | null): SQL<number> {
 }
 
 export async function listInspectionSummaries(db: Db): Promise<InspectionSummary[]> {
-  return db
-    .select({
-      ...summaryColumns,
-      resultCounts: {
-        pass: countItemsWithResult('pass'),
-        fail: countItemsWithResult('fail'),
-        na: countItemsWithResult('na'),
-        unanswered: countItemsWithResult(null),
-      },
-    })
+  const resultCounts = selectAsJson({
+    pass: countItemsWithResult('pass'),
+    fail: countItemsWithResult('fail'),
+    na: countItemsWithResult('na'),
+    unanswered: countItemsWithResult(null),
+  });
+  const rows = await db
+    .select({ summary: selectAsJson({ ...summaryColumns, resultCounts }) })
     .from(inspections)
     .leftJoin(checklistItems, eq(checklistItems.inspectionId, inspections.id))
     .groupBy(inspections.id);
+  return rows.map((row) => row.summary);
 }
 
 export async function findInspection(db: Db, id: string): Promise<Inspection | null> {
