@@ -11,6 +11,9 @@ import { launchServices } from '../services/launch';
 import type { Services } from '../services/services';
 import { FONT_SOURCES } from '../theme/typography';
 
+// Lets the first screen read and render before the cleanup uses the database.
+const CLEANUP_DELAY_MS = 2000;
+
 interface Runtime {
   services: Services;
   queryClient: QueryClient;
@@ -18,9 +21,12 @@ interface Runtime {
 
 async function createRuntime(device: Device): Promise<Runtime> {
   const queryClient = createQueryClient();
-  await loadFonts(FONT_SOURCES);
-  await preloadPreferences(queryClient, device);
-  return { services: await launchServices(device), queryClient };
+  const [services] = await Promise.all([
+    launchServices(device, (task) => setTimeout(task, CLEANUP_DELAY_MS)),
+    loadFonts(FONT_SOURCES),
+    preloadPreferences(queryClient, device),
+  ]);
+  return { services, queryClient };
 }
 
 /** Renders its children once the database is open. A failure goes to the error boundary. */
