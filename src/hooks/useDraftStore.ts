@@ -1,9 +1,8 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { refreshInspectionRecord } from './useInspectionRecord';
+import { useRefreshEditedRecord } from './useInspectionRecord';
 import { useSyncReminders } from './useReminderStatus';
 import type { InspectionRecord } from '../domain/records';
 import { useServices } from '../providers/servicesContext';
@@ -13,9 +12,8 @@ import type { RenewalNeighbors } from '../storage/renewalNeighbors';
 /** Creates the editor's store, which also saves when the screen or the app leaves the front. */
 export function useDraftStore(record: InspectionRecord, neighbors: RenewalNeighbors): DraftStore {
   const services = useServices();
-  const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const queryClient = useQueryClient();
+  const refreshRecord = useRefreshEditedRecord();
   const syncReminders = useSyncReminders();
   const signedAt = record.inspection.signature?.signedAt;
   const limits = {
@@ -27,10 +25,7 @@ export function useDraftStore(record: InspectionRecord, neighbors: RenewalNeighb
   const [store] = useState(
     () =>
       new DraftStore(services, record, limits, async ({ hasExpiryChanged }) => {
-        // Behind the editor, queries only turn stale. They refetch when their screen returns.
-        const refetchType = navigation.isFocused() ? 'none' : 'active';
-        await queryClient.invalidateQueries({ refetchType });
-        await refreshInspectionRecord(queryClient, record.inspection.id);
+        await refreshRecord(record.inspection.id);
         if (hasExpiryChanged) syncReminders();
       }),
   );

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type QueryClient, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import type { InspectionRecord } from '../domain/records';
 import { useServices } from '../providers/servicesContext';
@@ -20,9 +20,18 @@ export function useInspectionRecord(inspectionId: string): UseQueryResult<Inspec
   });
 }
 
-export async function refreshInspectionRecord(
-  queryClient: QueryClient,
-  inspectionId: string,
-): Promise<void> {
-  await queryClient.refetchQueries({ queryKey: [RECORD_KEY, inspectionId], exact: true });
+/**
+ * Returns a function to call after a write from the editor. It refetches that record alone: the
+ * other queries only turn stale, and refetch when their screen regains focus.
+ */
+export function useRefreshEditedRecord(): (inspectionId: string) => Promise<void> {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  return async function refreshEditedRecord(inspectionId) {
+    // A write can end after the editor has closed.
+    await queryClient.invalidateQueries({
+      refetchType: navigation.isFocused() ? 'none' : 'active',
+    });
+    await queryClient.refetchQueries({ queryKey: [RECORD_KEY, inspectionId], exact: true });
+  };
 }

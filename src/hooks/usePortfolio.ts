@@ -1,10 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
-  type QueryClient,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback, useReducer } from 'react';
 
 import type { Portfolio } from '../domain/portfolio';
 import { useServices } from '../providers/servicesContext';
@@ -13,20 +14,33 @@ import { readPortfolio } from '../storage/readModels';
 
 const PORTFOLIO_KEY = 'portfolio';
 
-/** The one read behind every list. Screens that are out of sight neither refetch nor render. */
+/**
+ * The one read behind every list. An unfocused screen does not render, and on regaining focus it
+ * renders only if the portfolio has changed. `useIsFocused` would render it on every focus change.
+ */
 export function usePortfolio(): UseQueryResult<Portfolio> {
   const { database } = useServices();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const today = useToday();
-  return useQuery({
+  const [, forceRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+
+  const query = useQuery({
     queryKey: [PORTFOLIO_KEY, today],
     queryFn: () => database.read((db) => readPortfolio(db, today)),
-    subscribed: useIsFocused(),
+    notifyOnChangeProps: () => (navigation.isFocused() ? undefined : []),
     placeholderData: keepPreviousData,
     structuralSharing: false,
   });
-}
 
-/** Also refetches when no screen in sight uses the portfolio, so that the next one is current. */
-export async function refreshPortfolio(queryClient: QueryClient, today: string): Promise<void> {
-  await queryClient.refetchQueries({ queryKey: [PORTFOLIO_KEY, today] }, { cancelRefetch: false });
+  const renderedPortfolio = query.data;
+  useFocusEffect(
+    useCallback(() => {
+      const queryKey = [PORTFOLIO_KEY, today];
+      if (queryClient.getQueryData(queryKey) !== renderedPortfolio) forceRender();
+      void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch: false });
+    }, [queryClient, today, renderedPortfolio]),
+  );
+
+  return query;
 }

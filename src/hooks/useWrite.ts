@@ -1,8 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { refreshPortfolio } from './usePortfolio';
+import { useRefreshEditedRecord } from './useInspectionRecord';
 import { useSyncReminders } from './useReminderStatus';
-import { getToday } from '../domain/dates';
 import { useServices } from '../providers/servicesContext';
 import type { Services } from '../services/services';
 
@@ -20,12 +19,24 @@ export function useWrite<Input, Output>(
   const { mutateAsync } = useMutation({
     mutationFn: (input: Input) => write(services, input),
     onSuccess: async () => {
-      await Promise.all([
-        queryClient.invalidateQueries(),
-        refreshPortfolio(queryClient, getToday()),
-      ]);
+      await queryClient.invalidateQueries();
       syncReminders();
     },
   });
   return mutateAsync;
+}
+
+/**
+ * `useWrite` for a signature or photo in the editor. It waits for that inspection's record alone,
+ * so its time does not grow with the portfolio.
+ */
+export function useEditorWrite<Input extends { inspectionId: string }>(
+  write: (services: Services, input: Input) => Promise<void>,
+): (input: Input) => Promise<void> {
+  const services = useServices();
+  const refreshRecord = useRefreshEditedRecord();
+  return async function writeAndRefresh(input) {
+    await write(services, input);
+    await refreshRecord(input.inspectionId);
+  };
 }

@@ -6,7 +6,7 @@ import { SignatureImage } from './SignatureImage';
 import type { InspectionRecord } from '../../domain/records';
 import type { Signature } from '../../domain/signature';
 import { useAction } from '../../hooks/useAction';
-import { useWrite } from '../../hooks/useWrite';
+import { useEditorWrite } from '../../hooks/useWrite';
 import { formatDate } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
@@ -30,7 +30,7 @@ export function SavedSignatureCard({
 }: SavedSignatureCardProps): ReactElement {
   const styles = useStyles();
   const dialogs = useDialogs();
-  const writeSignature = useWrite(setSignature);
+  const writeSignature = useEditorWrite(setSignature);
   const isEdited = inspection.editedAfterSigningAt !== null;
 
   const remove = useAction(async () => {

@@ -8,7 +8,7 @@ import { SigningStatement } from './SigningStatement';
 import type { InspectionRecord } from '../../domain/records';
 import type { Drawing } from '../../domain/signature';
 import { useAction } from '../../hooks/useAction';
-import { useWrite } from '../../hooks/useWrite';
+import { useEditorWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 import { setSignature } from '../../services/signature';
@@ -24,7 +24,7 @@ interface SignatureTabProps {
 /** Holds the unsaved strokes, so it must stay mounted. It must not be inside a scroll view. */
 export function SignatureTab({ record, onUnsavedChange }: SignatureTabProps): ReactElement {
   const dialogs = useDialogs();
-  const writeSignature = useWrite(setSignature);
+  const writeSignature = useEditorWrite(setSignature);
   const [drawing, setDrawing] = useState<Drawing | null>(null);
   // The saved signature stays until its replacement is saved.
   const [isReplacing, setIsReplacing] = useState(false);
