@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ContentColor, getContentColor } from './Text';
 import { useTheme } from '../../theme/theme';
@@ -16,7 +16,11 @@ interface IconProps {
 }
 
 /** Decorative: the text or label beside an icon carries its meaning. */
-export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
@@ -26,4 +30,4 @@ export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): R
       aria-hidden
     />
   );
-}
+});

@@ -1,9 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { readableColumn, spacing } from '../../theme/metrics';
+
+// FlashList's default on phones.
+const DRAW_DISTANCE = 250;
 
 type ListProps<Item> = Pick<
   FlashListProps<Item>,
@@ -21,6 +24,8 @@ type ListProps<Item> = Pick<
 /** A virtualized screen body, padded like `ScrollContent`. Rows are recycled: keep no state in them. */
 export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  // The first frame renders only the visible rows.
+  const [drawDistance, setDrawDistance] = useState(0);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -31,6 +36,8 @@ export function List<Item>({ scrollResetKey, ...props }: ListProps<Item>): React
       <FlashList
         {...props}
         ref={listRef}
+        drawDistance={drawDistance}
+        onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
         // In a sorted list, keeping the position would hide a row that is inserted at the top.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
@@ -27,6 +27,50 @@ interface ResultButtonsProps<Value> {
   hasEqualWidths?: boolean;
 }
 
+interface ResultButtonProps<Value> {
+  option: ResultOption<Value>;
+  isSelected: boolean;
+  hasEqualWidth: boolean;
+  onSelect: (value: Value) => void;
+}
+
+function ResultButton<Value>({
+  option,
+  isSelected,
+  hasEqualWidth,
+  onSelect,
+}: ResultButtonProps<Value>): ReactElement {
+  const styles = useStyles();
+  const fillColor = useTheme().colors.tones[option.tone].color;
+  const contentColor = isSelected ? 'textOnTone' : 'textSecondary';
+  const { system } = useDevice();
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={option.label}
+      aria-checked={isSelected}
+      onPress={() => {
+        system.playHaptic('selection');
+        onSelect(option.value);
+      }}
+      style={[
+        styles.button,
+        hasEqualWidth && styles.equalWidth,
+        isSelected && { backgroundColor: fillColor, borderColor: fillColor },
+      ]}
+    >
+      {option.icon && <Icon name={option.icon} size={16} color={contentColor} />}
+      <Text variant="action" color={contentColor} style={styles.label}>
+        {option.label}
+      </Text>
+    </Touchable>
+  );
+}
+
+// With a stable `onChange`, a new value renders only the buttons that change. `memo` drops generics.
+const MemoizedResultButton = memo(ResultButton) as typeof ResultButton;
+
 /** A segmented control of wide buttons. The chosen one fills with its color. */
 export function ResultButtons<Value extends string>({
   label,
@@ -36,39 +80,19 @@ export function ResultButtons<Value extends string>({
   hasEqualWidths = false,
 }: ResultButtonsProps<Value>): ReactElement {
   const styles = useStyles();
-  const { tones } = useTheme().colors;
-  const { system } = useDevice();
   const isCompact = useIsCompactLayout();
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        const fillColor = tones[option.tone].color;
-        const contentColor = isSelected ? 'textOnTone' : 'textSecondary';
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => {
-              system.playHaptic('selection');
-              onChange(option.value);
-            }}
-            style={[
-              styles.button,
-              hasEqualWidths && !isCompact && styles.equalWidth,
-              isSelected && { backgroundColor: fillColor, borderColor: fillColor },
-            ]}
-          >
-            {option.icon && <Icon name={option.icon} size={16} color={contentColor} />}
-            <Text variant="action" color={contentColor} style={styles.label}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <MemoizedResultButton
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          hasEqualWidth={hasEqualWidths && !isCompact}
+          onSelect={onChange}
+        />
+      ))}
     </View>
   );
 }

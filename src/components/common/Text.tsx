@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Colors, Tone } from '../../theme/colors';
@@ -26,7 +26,7 @@ interface TextProps extends NativeTextProps {
   color?: ContentColor;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   style,
@@ -40,4 +40,4 @@ export function Text({
       style={[typography[variant], { color: getContentColor(colors, color) }, style]}
     />
   );
-}
+});

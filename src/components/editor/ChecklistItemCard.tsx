@@ -1,5 +1,5 @@
 // Each part of the card is memoized, so that a tap or a keystroke renders only its own part.
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ItemActionsButton } from './ItemActionsButton';
@@ -66,13 +66,17 @@ const ItemResultButtons = memo(function ItemResultButtons({
   text,
   value,
 }: ItemPartProps & { value: ItemResult | null }): ReactElement {
+  const changeResult = useCallback(
+    (result: ItemResult) => store.changeItems((items) => updateItem(items, itemId, { result })),
+    [store, itemId],
+  );
   return (
     <ResultButtons
       label={text}
       options={RESULT_OPTIONS}
       hasEqualWidths
       value={value}
-      onChange={(result) => store.changeItems((items) => updateItem(items, itemId, { result }))}
+      onChange={changeResult}
     />
   );
 });

@@ -10,7 +10,12 @@ import { usePortfolio } from '../../hooks/usePortfolio';
 
 export function SearchScreen(): ReactElement {
   const query = usePortfolio();
-  const index = useMemo(() => query.data && createSearchIndex(query.data), [query.data]);
+  // The screen opens first, and the index follows while the keyboard slides in.
+  const canBuildIndex = useDeferredValue(true, false);
+  const index = useMemo(
+    () => query.data && (canBuildIndex ? createSearchIndex(query.data) : []),
+    [query.data, canBuildIndex],
+  );
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
   const [inspectorId, setInspectorId] = useState<string | null>(null);
