@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { buildInspection, buildProperty } from '../dev/builders';
 import { FakeDevice } from '../dev/fakes/fakeDevice';
@@ -69,4 +70,28 @@ test('a reminder tap for a deleted inspection says that it is gone', async () =>
   await tapReminder(device, 'deleted-inspection');
 
   expect(screen.getByText('This record is gone')).toBeOnTheScreen();
+});
+
+test('a reminder tap dismisses a sheet that was open', async () => {
+  const device = await renderApp(RECORDS);
+  await openTab('Settings');
+  await pressButton(/Appearance/);
+
+  await tapReminder(device);
+
+  expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
+});
+
+test('the Android back button closes a sheet', async () => {
+  await renderApp();
+  await openTab('Settings');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  await pressButton(/Appearance/);
+  platform.restore();
+
+  const [, pressBack] = addListener.mock.lastCall;
+  await act(async () => pressBack());
+
+  expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
 });

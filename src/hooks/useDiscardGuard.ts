@@ -1,7 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 
 /**
@@ -18,17 +17,9 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
       navigation.dispatch(data.action);
       return;
     }
-    void dialogs
-      .confirm({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-        isDestructive: true,
-      })
-      .then((isConfirmed) => {
-        if (isConfirmed) navigation.dispatch(data.action);
-      });
+    void dialogs.confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
   });
 
   return function allowLeaving() {

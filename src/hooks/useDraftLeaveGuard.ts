@@ -25,13 +25,7 @@ export function useDraftLeaveGuard(store: DraftStore, hasUnsavedStrokes: boolean
     const status = await store.save();
     const isContentLost = status === 'invalid' || status === 'failed';
     if (!isContentLost && !hasUnsavedStrokes) return true;
-    return dialogs.confirm({
-      title: t('common.discard.title'),
-      message: t(`editor.discard.${isContentLost ? status : 'signature'}`),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
+    return dialogs.confirmDiscard(t(`editor.discard.${isContentLost ? status : 'signature'}`));
   }
 
   async function leaveScreen(action: NavigationAction): Promise<void> {

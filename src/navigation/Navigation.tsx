@@ -1,10 +1,9 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { PhotoRecovery } from './PhotoRecovery';
+import { ReminderTapListener } from './ReminderTapListener';
 import { RootNavigator } from './RootNavigator';
-import type { RootParams } from './routes';
-import { useReminderTaps } from './useReminderTaps';
 import { useReminderLifecycle } from '../hooks/useReminderLifecycle';
 import { DialogProvider } from '../providers/DialogProvider';
 import { createNavigationTheme } from '../theme/libraryThemes';
@@ -13,15 +12,14 @@ import { useTheme } from '../theme/theme';
 export function Navigation(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
-  const navigation = useNavigationContainerRef<RootParams>();
   const [isReady, setIsReady] = useState(false);
   useReminderLifecycle();
-  useReminderTaps(navigation, isReady);
 
   return (
-    <NavigationContainer ref={navigation} theme={navigationTheme} onReady={() => setIsReady(true)}>
+    <NavigationContainer theme={navigationTheme} onReady={() => setIsReady(true)}>
       <DialogProvider>
         <RootNavigator />
+        {isReady && <ReminderTapListener />}
         {isReady && <PhotoRecovery />}
       </DialogProvider>
     </NavigationContainer>

@@ -37,26 +37,26 @@ interface SnackbarState {
   action?: SnackbarAction;
 }
 
-function createSheetOpener(
+function createSheetControls(
   setSheet: Dispatch<SetStateAction<SheetState | null>>,
   system: System,
-): Dialogs['openSheet'] {
-  let resolvePreviousSheet: ((value: null) => void) | undefined;
+): Pick<Dialogs, 'openSheet' | 'dismissSheet'> {
+  let dismissLastSheet: (() => void) | undefined;
 
-  return function openSheet<Value>({
+  function openSheet<Value>({
     title,
     hasInput = false,
     renderContent,
-  }: SheetOptions<Value>) {
-    return new Promise<Value | null>((resolve) => {
+  }: SheetOptions<Value>): Promise<Value | null> {
+    return new Promise((resolve) => {
       const id = system.createId();
       function close(value: Value | null): void {
         Keyboard.dismiss();
         setSheet((current) => (current?.id === id ? { ...current, isOpen: false } : current));
         resolve(value);
       }
-      resolvePreviousSheet?.(null);
-      resolvePreviousSheet = resolve;
+      dismissLastSheet?.();
+      dismissLastSheet = () => close(null);
       Keyboard.dismiss();
       setSheet({
         id,
@@ -64,10 +64,12 @@ function createSheetOpener(
         hasInput,
         content: renderContent(close),
         isOpen: true,
-        dismiss: () => close(null),
+        dismiss: dismissLastSheet,
       });
     });
-  };
+  }
+
+  return { openSheet, dismissSheet: () => dismissLastSheet?.() };
 }
 
 /** Hosts one bottom sheet and one snackbar above every screen. */
@@ -82,7 +84,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     }
     return createDialogs(
       {
-        openSheet: createSheetOpener(setSheet, system),
+        ...createSheetControls(setSheet, system),
         showNotice,
         hideSnackbar: () => setSnackbar(null),
       },
@@ -92,7 +94,8 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
 
   return (
     <DialogsContext value={dialogs}>
-      <View style={styles.content} aria-hidden={sheet?.isOpen === true}>
+      {/* Not collapsable: otherwise a change of aria-hidden would re-parent the native stack. */}
+      <View collapsable={false} style={styles.content} aria-hidden={sheet?.isOpen === true}>
         {children}
         {snackbar && (
           <Snackbar

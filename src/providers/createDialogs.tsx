@@ -8,13 +8,11 @@ import { t } from '../i18n/translate';
 
 /** Builds the standard dialogs from the primitives. */
 export function createDialogs(
-  {
-    openSheet,
-    showNotice,
-    hideSnackbar,
-  }: Pick<Dialogs, 'openSheet' | 'showNotice' | 'hideSnackbar'>,
+  primitives: Pick<Dialogs, 'openSheet' | 'dismissSheet' | 'showNotice' | 'hideSnackbar'>,
   system: System,
 ): Dialogs {
+  const { openSheet, showNotice } = primitives;
+
   async function confirm({ title, ...options }: ConfirmOptions): Promise<boolean> {
     const isConfirmed = await openSheet<boolean>({
       title,
@@ -47,8 +45,16 @@ export function createDialogs(
   }
 
   return {
-    openSheet,
+    ...primitives,
     confirm,
+    confirmDiscard: (message = t('common.discard.message')) =>
+      confirm({
+        title: t('common.discard.title'),
+        message,
+        confirmLabel: t('common.discard.confirm'),
+        cancelLabel: t('common.discard.cancel'),
+        isDestructive: true,
+      }),
     choose: ({ title, ...options }) =>
       openSheet({ title, renderContent: (close) => <ChoiceList {...options} onChoose={close} /> }),
     showMessage,
@@ -57,7 +63,5 @@ export function createDialogs(
       system.playHaptic('success');
       showNotice(message, action);
     },
-    showNotice,
-    hideSnackbar,
   };
 }

@@ -40,7 +40,10 @@ export interface SnackbarAction {
 /** A sheet resolves to null, or false, when it is dismissed or another sheet replaces it. */
 export interface Dialogs {
   openSheet: <Value>(options: SheetOptions<Value>) => Promise<Value | null>;
+  dismissSheet: () => void;
   confirm: (options: ConfirmOptions) => Promise<boolean>;
+  /** Asks before unsaved input is dropped. */
+  confirmDiscard: (message?: string) => Promise<boolean>;
   choose: <Value>(options: ChooseOptions<Value>) => Promise<Value | null>;
   showMessage: (options: { title: string; message: string }) => Promise<void>;
   showError: (error: unknown) => void;

@@ -31,19 +31,10 @@ export function PredecessorCard({
   const dialogs = useDialogs();
   const writeRenewal = useWrite(startRenewal);
 
-  // The screen's own guard would ask only after the draft had been created.
-  function confirmDiscard(): Promise<boolean> {
-    return dialogs.confirm({
-      title: t('common.discard.title'),
-      message: t('certificate.checklistDiscards'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-  }
-
   const openChecklist = useAction(async () => {
-    if (hasUnsavedChanges && !(await confirmDiscard())) return;
+    // The screen's own guard would ask only after the draft had been created.
+    const message = t('certificate.checklistDiscards');
+    if (hasUnsavedChanges && !(await dialogs.confirmDiscard(message))) return;
     const inspectionId = await writeRenewal(predecessor.id);
     onLeave();
     navigation.dispatch(StackActions.replace('InspectionEdit', { inspectionId }));

@@ -3,7 +3,13 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +22,7 @@ import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
 const ANIMATION_CONFIG = { duration: 220 };
+const UNMOUNT_DELAY_MS = 2 * ANIMATION_CONFIG.duration;
 
 function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }): ReactElement {
   return (
@@ -59,8 +66,13 @@ export function Sheet({
   useAnnouncement(title);
   useBackHandler(isOpen ? onDismiss : null);
 
+  // The keyboard hiding would cancel `close`, and neither method reports back before layout.
+  const reportClosed = useEffectEvent(onClosed);
   useEffect(() => {
-    if (!isOpen) sheetRef.current?.close();
+    if (isOpen) return;
+    sheetRef.current?.forceClose();
+    const timer = setTimeout(() => reportClosed(), UNMOUNT_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [isOpen]);
 
   return (
@@ -86,10 +98,7 @@ export function Sheet({
         backgroundComponent={null}
         backdropComponent={hasInput ? InertBackdrop : Backdrop}
         style={styles.sheet}
-        onClose={() => {
-          onDismiss();
-          onClosed();
-        }}
+        onClose={onDismiss}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
