@@ -3,12 +3,28 @@ import type { Attachment } from '../src/domain/attachment';
 import type { ChecklistItem } from '../src/domain/checklistItem';
 import type { Delivery } from '../src/domain/delivery';
 import type { Inspection } from '../src/domain/inspection';
+import { EMPTY_LANDLORD } from '../src/domain/landlord';
 import type { Photo } from '../src/domain/photo';
 import { DEFAULT_REQUIRED_TYPES, type Property } from '../src/domain/property';
+import type { Records } from '../src/domain/records';
 import type { Signature } from '../src/domain/signature';
 import type { Unit } from '../src/domain/unit';
 
 const CREATED_AT = '2026-06-01T09:00:00.000Z';
+
+export function createEmptyRecords(): Records {
+  return {
+    properties: [],
+    units: [],
+    inspections: [],
+    checklistItems: [],
+    photos: [],
+    templates: [],
+    landlord: EMPTY_LANDLORD,
+    attachments: [],
+    deliveries: [],
+  };
+}
 
 export function buildProperty(overrides: Partial<Property> = {}): Property {
   return {

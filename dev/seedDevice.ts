@@ -1,5 +1,6 @@
+import { createEmptyRecords } from './builders';
 import type { Device } from '../src/device/device';
-import { createEmptyRecords, type Records } from '../src/domain/records';
+import type { Records } from '../src/domain/records';
 import { openServices, type Services } from '../src/services/services';
 import { replaceAllRecords } from '../src/storage/allRecords';
 import { markOnboardingComplete } from '../src/storage/settingsStore';

@@ -1,12 +1,13 @@
 // Generates valid portfolios in which every field varies.
 import fc from 'fast-check';
 
+import { createEmptyRecords } from '../dev/builders';
 import { ATTACHMENT_MIME_TYPES } from '../src/domain/attachment';
 import { ITEM_RESULTS } from '../src/domain/checklistItem';
 import { DELIVERY_METHODS } from '../src/domain/delivery';
 import { OVERALL_RESULTS } from '../src/domain/inspection';
 import { INSPECTION_TYPES, STANDARD_TYPES } from '../src/domain/inspectionType';
-import { createEmptyRecords, type Records } from '../src/domain/records';
+import type { Records } from '../src/domain/records';
 import { REGIONS } from '../src/domain/region';
 
 function createTimestamps(minDate: string, maxDate: string) {

@@ -63,7 +63,7 @@ export class FaultInjector {
       fileSystem: this.wrapFileSystem(device.fileSystem),
       openSqlConnection: async () => ({ executeSql }),
       keyValueStore: {
-        ...this.wrapMethods(keyValueStore, ['getItem', 'removeItem']),
+        ...this.wrapMethods(keyValueStore, ['getItem']),
         ...this.wrapMethods(keyValueStore, ['setItem'], { needsSpace: true }),
       },
     };

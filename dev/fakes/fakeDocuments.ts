@@ -37,6 +37,6 @@ export class FakeDocumentPicker implements DocumentPicker {
     const selection = await this.selectDocument(mimeTypes);
     if (!selection) return null;
     const { name, bytes } = selection;
-    return { uri: this.fileSystem.addCacheFile('tmp', bytes), name, byteCount: bytes.length };
+    return { uri: this.fileSystem.addCacheFile('tmp', bytes), name };
   }
 }

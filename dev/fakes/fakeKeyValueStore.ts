@@ -10,8 +10,4 @@ export class FakeKeyValueStore implements KeyValueStore {
   async setItem(key: string, value: string): Promise<void> {
     this.values.set(key, value);
   }
-
-  async removeItem(key: string): Promise<void> {
-    this.values.delete(key);
-  }
 }

@@ -3,7 +3,6 @@ import { addMonths, type CalendarDate, toLocalTime } from '../../src/domain/date
 import { DEFAULT_CHECKLISTS } from '../../src/domain/defaultChecklists';
 import type { Inspection } from '../../src/domain/inspection';
 import type { InspectionType } from '../../src/domain/inspectionType';
-import { createEmptyRecords } from '../../src/domain/records';
 import type { Unit } from '../../src/domain/unit';
 import {
   buildChecklistItem,
@@ -11,6 +10,7 @@ import {
   buildInspection,
   buildPhoto,
   buildSignature,
+  createEmptyRecords,
 } from '../builders';
 
 const VALIDITY_MONTHS: Record<InspectionType, number> = {

@@ -42,7 +42,6 @@ export interface PickedDocument {
   /** A copy in the cache directory. The caller moves or deletes it. */
   uri: string;
   name: string;
-  byteCount: number;
 }
 
 export interface DocumentPicker {

@@ -1,4 +1,5 @@
 // Which actions Inspection Detail offers for a record.
+import { isDue } from './inspectionFilters';
 import type { InspectionEntry, Portfolio } from './portfolio';
 import { canRenew, listHistory, listLinkCandidates } from './renewalChain';
 import { getRepairDate } from './repair';
@@ -16,11 +17,9 @@ export type MenuAction =
   | 'delete';
 
 export function getPrimaryAction(inspection: InspectionEntry): PrimaryAction {
-  const { status, dateStatus } = inspection;
+  const { status } = inspection;
   if (status === 'draft') return 'continue';
-  if (canRenew(inspection) && (dateStatus === 'overdue' || dateStatus === 'expiring')) {
-    return 'renew';
-  }
+  if (canRenew(inspection) && isDue(inspection)) return 'renew';
   return status === 'failed' ? 'recordRepair' : 'email';
 }
 

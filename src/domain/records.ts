@@ -2,7 +2,7 @@ import type { Attachment } from './attachment';
 import type { ChecklistItem } from './checklistItem';
 import type { Delivery } from './delivery';
 import type { Inspection } from './inspection';
-import { EMPTY_LANDLORD, type Landlord } from './landlord';
+import type { Landlord } from './landlord';
 import type { Photo } from './photo';
 import type { Property } from './property';
 import type { ChecklistTemplate } from './template';
@@ -29,18 +29,4 @@ export interface InspectionRecord {
   items: ChecklistItem[];
   photos: Photo[];
   attachments: Attachment[];
-}
-
-export function createEmptyRecords(): Records {
-  return {
-    properties: [],
-    units: [],
-    inspections: [],
-    checklistItems: [],
-    photos: [],
-    templates: [],
-    landlord: EMPTY_LANDLORD,
-    attachments: [],
-    deliveries: [],
-  };
 }

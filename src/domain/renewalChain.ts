@@ -93,6 +93,14 @@ export function listLinkCandidates(
     .sort((first, second) => compareDates(first.expiryDate, second.expiryDate));
 }
 
+/** An inspection replaces an earlier record, and is history for a later one. */
+export function getLinkKind(
+  inspection: InspectionEntry,
+  candidate: InspectionEntry,
+): 'replace' | 'history' {
+  return inspection.inspectionDate > candidate.inspectionDate ? 'replace' : 'history';
+}
+
 export function canRenew(inspection: InspectionEntry): boolean {
   return inspection.isCurrent && inspection.state === 'complete';
 }

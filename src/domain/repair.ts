@@ -1,4 +1,5 @@
 import { addDays, type CalendarDate } from './dates';
+import type { Inspection } from './inspection';
 import type { InspectionEntry } from './portfolio';
 
 const UK_EICR_REPAIR_DAYS = 28;
@@ -13,7 +14,9 @@ export function isValidRepairDate(
 }
 
 /** A stored date stops applying when the result is edited to a pass. */
-export function getRepairDate(inspection: InspectionEntry): CalendarDate | null {
+export function getRepairDate(
+  inspection: Pick<Inspection, 'overallResult' | 'remediatedDate'>,
+): CalendarDate | null {
   return inspection.overallResult === 'fail' ? inspection.remediatedDate : null;
 }
 

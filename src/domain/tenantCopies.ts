@@ -48,6 +48,11 @@ export function isDeliveredToPresentTenant(delivery: Delivery, unit: Unit): bool
   return delivery.createdAt >= unit.tenantChangedAt;
 }
 
+/** A copy with such a date may have gone to the previous tenant, or to the new one in advance. */
+export function isBeforeTenantChange(date: CalendarDate, unit: Unit): boolean {
+  return unit.tenantChangedAt !== null && date < toCalendarDate(unit.tenantChangedAt);
+}
+
 function isCopyRequired({ isCurrent, state, type, property }: InspectionEntry): boolean {
   const isStatutoryType = property.region === 'UK' && (type === 'gas' || type === 'eicr');
   return isCurrent && state === 'complete' && isStatutoryType;

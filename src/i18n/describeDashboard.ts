@@ -1,11 +1,9 @@
-import { formatList } from './format';
+import { summarizeUnits } from './describeTenantCopies';
 import { getTypeName } from './names';
 import { t } from './translate';
 import type { PropertyMissingRecords } from '../domain/coverage';
 import type { DashboardSummary } from '../domain/dashboard';
 import { STANDARD_TYPES } from '../domain/inspectionType';
-
-const MAX_NAMED_UNITS = 2;
 
 /** The Dashboard's title: the most urgent thing that is true. */
 export function getHeadline(summary: DashboardSummary): string {
@@ -32,13 +30,9 @@ export function describeMissingRecords({ property, records }: PropertyMissingRec
     const typeName = getTypeName(type, property.region);
     if (property.units.length <= 1) return typeName;
 
-    const unitLabels = records
+    const units = records
       .filter((record) => record.type === type)
-      .flatMap((record) => record.unit?.label ?? []);
-    const units =
-      unitLabels.length > MAX_NAMED_UNITS
-        ? t('common.counts.unit', { count: unitLabels.length })
-        : formatList(unitLabels);
-    return t('dashboard.missing.typeInUnits', { type: typeName, units });
+      .flatMap(({ unit }) => unit ?? []);
+    return t('dashboard.missing.typeInUnits', { type: typeName, units: summarizeUnits(units) });
   });
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { Card } from './Card';
+import { ProgressPanel } from './ProgressPanel';
 import { t } from '../../i18n/translate';
 import type { TaskProgress } from '../../services/longTask';
-import { Card } from '../common/Card';
-import { ProgressPanel } from '../common/ProgressPanel';
 
 interface TaskProgressCardProps {
   progress: TaskProgress;

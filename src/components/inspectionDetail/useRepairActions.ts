@@ -51,6 +51,13 @@ export function useRepairActions({ id, inspectionDate, property }: InspectionEnt
   }
 
   async function removeRepair(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('renewal.repair.removeTitle'),
+      message: t('renewal.repair.removeMessage'),
+      confirmLabel: t('renewal.repair.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await updateTracking({ remediatedDate: null });
     dialogs.showSuccess(t('renewal.repair.removed'));
   }

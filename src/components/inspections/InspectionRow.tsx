@@ -29,9 +29,11 @@ export const InspectionRow = memo(function InspectionRow({
   const navigation = useNavigation();
   const today = useToday();
   const { status, expiryDate } = inspection;
-  const isDue = status === 'overdue' || status === 'expiring';
+  const hasDateWarning = status === 'overdue' || status === 'expiring';
   const countdown =
-    hasCountdown && isDue && expiryDate !== null ? describeDaysLeft(expiryDate, today) : undefined;
+    hasCountdown && hasDateWarning && expiryDate !== null
+      ? describeDaysLeft(expiryDate, today)
+      : undefined;
 
   return (
     <Row

@@ -3,6 +3,7 @@ import type { OverallResult } from '../../domain/inspection';
 import type { InspectionType } from '../../domain/inspectionType';
 import type { InspectionStatus } from '../../domain/status';
 import type { Tone } from '../../theme/colors';
+import { RESULT_TONES } from '../../theme/resultTones';
 import type { IconName } from '../common/Icon';
 
 interface Appearance {
@@ -31,9 +32,9 @@ export const STATUS_APPEARANCES: Record<InspectionStatus | 'none', Appearance> =
 };
 
 export const RESULT_APPEARANCES: Record<ItemResult | OverallResult | 'unanswered', Appearance> = {
-  pass: { tone: 'success', icon: 'check-circle' },
-  fail: { tone: 'danger', icon: 'close-circle' },
-  advisory: { tone: 'warning', icon: 'alert-circle' },
-  na: { tone: 'neutral', icon: 'minus-circle' },
-  unanswered: { tone: 'neutral', icon: 'circle-outline' },
+  pass: { tone: RESULT_TONES.pass, icon: 'check-circle' },
+  fail: { tone: RESULT_TONES.fail, icon: 'close-circle' },
+  advisory: { tone: RESULT_TONES.advisory, icon: 'alert-circle' },
+  na: { tone: RESULT_TONES.na, icon: 'minus-circle' },
+  unanswered: { tone: RESULT_TONES.unanswered, icon: 'circle-outline' },
 };

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { compareDates } from '../../domain/dates';
+import { sortByExpiry } from '../../domain/inspectionFilters';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { t } from '../../i18n/translate';
 import { Button } from '../common/Button';
@@ -17,9 +17,7 @@ interface InspectionRowsProps {
 /** A target's current records, by expiry. Renewed and archived ones follow on request. */
 export function InspectionRows({ inspections }: InspectionRowsProps): ReactElement {
   const [historyLimit, setHistoryLimit] = useState(0);
-  const current = inspections
-    .filter(({ isCurrent }) => isCurrent)
-    .sort((first, second) => compareDates(first.expiryDate, second.expiryDate));
+  const current = sortByExpiry(inspections.filter(({ isCurrent }) => isCurrent));
   const history = inspections.filter(({ isCurrent }) => !isCurrent);
   const nextPageSize = Math.min(history.length - historyLimit, HISTORY_PAGE_SIZE);
   const toggle =

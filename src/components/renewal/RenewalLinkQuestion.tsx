@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { InspectionEntry } from '../../domain/portfolio';
+import { getLinkKind } from '../../domain/renewalChain';
 import { formatDate, joinParts } from '../../i18n/format';
 import { getInspectionName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
@@ -31,14 +32,6 @@ function CandidateRow({ candidate, selection }: CandidateRowProps): ReactElement
   ) : (
     <Row {...content} icon={TYPE_ICONS[candidate.type]} />
   );
-}
-
-/** An inspection replaces an earlier record, and is history for a later one. */
-export function getLinkKind(
-  inspection: InspectionEntry,
-  candidate: InspectionEntry,
-): 'replace' | 'history' {
-  return inspection.inspectionDate > candidate.inspectionDate ? 'replace' : 'history';
 }
 
 interface RenewalLinkQuestionProps {

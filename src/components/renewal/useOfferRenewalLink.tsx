@@ -1,6 +1,6 @@
-import { getLinkKind, RenewalLinkQuestion } from './RenewalLinkQuestion';
+import { RenewalLinkQuestion } from './RenewalLinkQuestion';
 import type { InspectionEntry } from '../../domain/portfolio';
-import { listLinkCandidates } from '../../domain/renewalChain';
+import { getLinkKind, listLinkCandidates } from '../../domain/renewalChain';
 import { useRenewalLinks } from '../../hooks/useRenewalLinks';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';

@@ -32,8 +32,7 @@ async function pickDocument(mimeTypes: readonly string[]): Promise<PickedDocumen
   if (!asset) return null;
 
   const uri = isCopiedByPicker ? asset.uri : await copyToCache(asset.uri);
-  // Providers may omit the size, so the copy is measured.
-  return { uri, name: asset.name, byteCount: (await expoFileSystem.getFileSize(uri)) ?? 0 };
+  return { uri, name: asset.name };
 }
 
 export const expoDocumentPicker: DocumentPicker = { pickDocument };

@@ -1,8 +1,7 @@
 import { createManifest } from './backupFormat';
 import { parseBackupData, parseManifest } from './parseBackup';
-import { buildInspection, buildProperty } from '../../../dev/builders';
+import { buildInspection, buildProperty, createEmptyRecords } from '../../../dev/builders';
 import { buildBackupRecords } from '../../../test/backupRecords';
-import { createEmptyRecords } from '../records';
 import { createDefaultSettings } from '../settings';
 
 const IDENTITY = { kind: 'full', createdAt: '2027-01-09T12:00:00.000Z' } as const;

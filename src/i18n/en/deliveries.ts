@@ -50,6 +50,12 @@ export const deliveries = {
     title: 'No tenants here yet',
     message: 'Add a unit with its tenant, then record the copies you give them.',
   },
+  beforeTenantChange: {
+    title: 'Did {{names}} get this copy?',
+    message:
+      'The date is before the change of tenant. Only a copy given to the present tenant can be recorded.',
+    confirm: 'Yes, record it',
+  },
   form: {
     date: 'Date given',
     method: 'How they got it',

@@ -56,6 +56,8 @@ export const renewal = {
     neededMessage: 'This stays on your dashboard until you record the repair or renew it.',
     remove: 'Undo repair',
     removeDescription: 'Shows the record as failed again',
+    removeTitle: 'Undo the repair?',
+    removeMessage: 'Its date is deleted, and the record shows as failed again.',
     removed: 'Repair removed',
   },
   history: {

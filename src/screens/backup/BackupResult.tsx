@@ -3,11 +3,11 @@ import { type ReactElement, useState } from 'react';
 
 import { BackupFileCard } from '../../components/backup/BackupFileCard';
 import { MissingFilesBanner } from '../../components/backup/MissingFilesBanner';
-import { SendFileButtons } from '../../components/backup/SendFileButtons';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { StackHeader } from '../../components/common/Header';
 import { Screen, ScrollContent } from '../../components/common/Screen';
+import { SendFileButtons } from '../../components/common/SendFileButtons';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConfirmBackupSaved } from '../../hooks/useConfirmBackupSaved';
 import { t } from '../../i18n/translate';

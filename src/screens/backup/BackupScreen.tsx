@@ -3,10 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { BackupResult } from './BackupResult';
 import { BackupIntro } from '../../components/backup/BackupIntro';
-import { TaskProgressCard } from '../../components/backup/TaskProgressCard';
 import { Button } from '../../components/common/Button';
 import { StackHeader } from '../../components/common/Header';
 import { Screen, ScrollContent } from '../../components/common/Screen';
+import { TaskProgressCard } from '../../components/common/TaskProgressCard';
 import { useAction } from '../../hooks/useAction';
 import { useCreateBackup } from '../../hooks/useKeptBackups';
 import { useLongTask } from '../../hooks/useLongTask';

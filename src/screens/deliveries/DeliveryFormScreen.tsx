@@ -9,14 +9,17 @@ import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
 import { DeliveryForm } from '../../components/deliveries/DeliveryForm';
+import type { CalendarDate } from '../../domain/dates';
 import { createDeliveryFormSchema, type DeliveryFields } from '../../domain/delivery';
 import type { InspectionEntry, Portfolio } from '../../domain/portfolio';
-import { listRecipientUnits } from '../../domain/tenantCopies';
+import { isBeforeTenantChange, listRecipientUnits } from '../../domain/tenantCopies';
+import type { Unit } from '../../domain/unit';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { useWrite } from '../../hooks/useWrite';
 import { describeSubject } from '../../i18n/describeTenantCopies';
+import { formatList } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useDialogs } from '../../providers/dialogsContext';
@@ -52,12 +55,24 @@ function DeliveryEditor({
 
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  async function saveDeliveries({ unitIds, ...fields }: DeliveryFields): Promise<void> {
-    await writeDeliveries({
-      ...fields,
-      inspectionIds: [inspection.id],
-      units: units.filter(({ id }) => unitIds.includes(id)),
+  async function confirmRecipients(
+    deliveredDate: CalendarDate,
+    chosenUnits: Unit[],
+  ): Promise<boolean> {
+    const changedUnits = chosenUnits.filter((unit) => isBeforeTenantChange(deliveredDate, unit));
+    if (changedUnits.length === 0) return true;
+    const names = formatList(changedUnits.map((unit) => unit.tenantName ?? unit.label));
+    return dialogs.confirm({
+      title: t('deliveries.beforeTenantChange.title', { names }),
+      message: t('deliveries.beforeTenantChange.message'),
+      confirmLabel: t('deliveries.beforeTenantChange.confirm'),
     });
+  }
+
+  async function saveDeliveries({ unitIds, ...fields }: DeliveryFields): Promise<void> {
+    const chosenUnits = units.filter(({ id }) => unitIds.includes(id));
+    if (!(await confirmRecipients(fields.deliveredDate, chosenUnits))) return;
+    await writeDeliveries({ ...fields, inspectionIds: [inspection.id], units: chosenUnits });
     allowLeaving();
     navigation.goBack();
     dialogs.showSuccess(t('deliveries.recorded', { count: unitIds.length }));

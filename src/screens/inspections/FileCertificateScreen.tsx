@@ -4,13 +4,13 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type FieldErrors, useController, useForm } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { NoPropertiesScreen } from './NoPropertiesScreen';
 import { CertificateFields } from '../../components/certificate/CertificateFields';
 import { PredecessorCard } from '../../components/certificate/PredecessorCard';
 import { type NextStep, SaveButtons } from '../../components/certificate/SaveButtons';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
-import { NoPropertiesScreen } from '../../components/newInspection/NoPropertiesScreen';
 import { SubjectFields } from '../../components/newInspection/SubjectFields';
 import { TypeChips } from '../../components/newInspection/TypePickers';
 import { useOfferRenewalLink } from '../../components/renewal/useOfferRenewalLink';

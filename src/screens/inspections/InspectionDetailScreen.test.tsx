@@ -214,6 +214,7 @@ describe('a failed EICR', () => {
     await openAndRepairToday();
 
     await chooseMenuAction('Undo repair');
+    await pressButton('Undo repair');
 
     expect(screen.getByText('Failed')).toBeOnTheScreen();
   });

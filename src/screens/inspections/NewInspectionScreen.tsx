@@ -4,6 +4,7 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { NoPropertiesScreen } from './NoPropertiesScreen';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/Card';
 import { DateField } from '../../components/common/DateField';
@@ -11,7 +12,6 @@ import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Row } from '../../components/common/Row';
 import { Screen, ScrollContent } from '../../components/common/Screen';
-import { NoPropertiesScreen } from '../../components/newInspection/NoPropertiesScreen';
 import { SubjectFields } from '../../components/newInspection/SubjectFields';
 import { TypeRows } from '../../components/newInspection/TypePickers';
 import { newInspectionFormSchema, type NewInspectionFormValues } from '../../domain/newInspection';

@@ -1,10 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { EmptyState } from '../../components/common/EmptyState';
+import { StackHeader } from '../../components/common/Header';
+import { Screen, ScrollContent } from '../../components/common/Screen';
 import { t } from '../../i18n/translate';
-import { EmptyState } from '../common/EmptyState';
-import { StackHeader } from '../common/Header';
-import { Screen, ScrollContent } from '../common/Screen';
 
 /** Shown instead of a form that needs a property. */
 export function NoPropertiesScreen({ title }: { title: string }): ReactElement {

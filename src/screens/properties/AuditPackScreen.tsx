@@ -2,13 +2,13 @@ import { type ReactElement, useState } from 'react';
 
 import { AuditPackContents } from '../../components/auditPack/AuditPackContents';
 import { AuditPackResult } from '../../components/auditPack/AuditPackResult';
-import { SendFileButtons } from '../../components/backup/SendFileButtons';
-import { TaskProgressCard } from '../../components/backup/TaskProgressCard';
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Screen, ScrollContent } from '../../components/common/Screen';
+import { SendFileButtons } from '../../components/common/SendFileButtons';
+import { TaskProgressCard } from '../../components/common/TaskProgressCard';
 import { useAction } from '../../hooks/useAction';
 import { useAuditContent } from '../../hooks/useAuditContent';
 import { useLongTask } from '../../hooks/useLongTask';

@@ -8,11 +8,11 @@ import {
   buildPhoto,
   buildProperty,
   buildUnit,
+  createEmptyRecords,
 } from '../../../dev/builders';
 import { openProperty } from '../../../test/propertyActions';
 import { readRecords, renderApp } from '../../../test/renderApp';
 import { enterText, pressButton } from '../../../test/userActions';
-import { createEmptyRecords } from '../../domain/records';
 
 async function openPropertyDetail(records = {}) {
   const device = await renderApp({ properties: [buildProperty()], ...records });

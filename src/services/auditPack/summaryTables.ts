@@ -53,7 +53,7 @@ function createRecordTable(title: string, inspections: readonly InspectionEntry[
   };
 }
 
-function createGapTable(
+function createMissingRecordTable(
   property: PropertyEntry,
   current: readonly InspectionEntry[],
 ): SummaryTable {
@@ -141,7 +141,7 @@ export function createSummaryTables(content: AuditContent): SummaryTable[] {
   const history = inspections.filter(({ isCurrent }) => !isCurrent);
   return [
     createRecordTable(t('auditPack.summary.current'), current),
-    createGapTable(content.property, current),
+    createMissingRecordTable(content.property, current),
     createRepairTable(inspections),
     createDeliveryTable(content),
     createRecordTable(t('auditPack.summary.history'), history),

@@ -1,6 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import { buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
+import {
+  buildInspection,
+  buildProperty,
+  buildUnit,
+  createEmptyRecords,
+} from '../../../dev/builders';
 import {
   createCancellingControl,
   makeBackupBytes,
@@ -10,7 +15,6 @@ import {
   zipEntries,
 } from '../../../test/backupActions';
 import { BACKUP_RECORD_FILES, buildBackupRecords } from '../../../test/backupRecords';
-import { createEmptyRecords } from '../../domain/records';
 import { CancellationError } from '../longTask';
 
 let fullBytes: Uint8Array;

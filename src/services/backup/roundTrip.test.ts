@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { createEmptyRecords } from '../../../dev/builders';
 import { FakeDevice } from '../../../dev/fakes/fakeDevice';
 import { createNodeFileSystem } from '../../../dev/nodeFileSystem';
 import { createLongTextPortfolio } from '../../../dev/sample/longTextPortfolio';
@@ -18,7 +19,6 @@ import {
   zipEntries,
 } from '../../../test/backupActions';
 import { BACKUP_RECORD_FILES, buildBackupRecords } from '../../../test/backupRecords';
-import { createEmptyRecords } from '../../domain/records';
 import { readSettings, updateSettings } from '../../storage/settingsStore';
 import { openServices } from '../services';
 

@@ -2,6 +2,7 @@ import { html, type Html, type HtmlValue } from './html';
 import { renderField, renderText } from './page';
 import type { ReportContent } from './reportContent';
 import type { Landlord } from '../../domain/landlord';
+import { getRepairDate } from '../../domain/repair';
 import type { Signature } from '../../domain/signature';
 import {
   createSignaturePath,
@@ -50,7 +51,8 @@ function renderSignature({ inspection, property: { region } }: ReportContent): H
 
 /** What the landlord can add to a signed record without marking it as edited. */
 function renderAdditions({ inspection, property, attachments }: ReportContent): HtmlValue {
-  const { remediatedDate, signature } = inspection;
+  const { signature } = inspection;
+  const remediatedDate = getRepairDate(inspection);
   if (remediatedDate === null && attachments.length === 0) return null;
 
   const repairDate = remediatedDate && formatDate(remediatedDate, property.region, 'long');

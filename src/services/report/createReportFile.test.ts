@@ -158,9 +158,23 @@ test.each([
   expect(html.includes('A later inspection on 1 December 2026')).toBe(isExpected);
 });
 
+test('prints no repair once the result has been changed to a pass', async () => {
+  const { html } = await printReport({
+    inspections: [buildInspection({ overallResult: 'pass', remediatedDate: '2026-06-20' })],
+  });
+
+  expect(html).not.toContain('20 June 2026');
+});
+
 test('prints the repair and the attachments after the signature', async () => {
   const { html } = await printReport({
-    inspections: [buildInspection({ signature: buildSignature(), remediatedDate: '2026-06-20' })],
+    inspections: [
+      buildInspection({
+        signature: buildSignature(),
+        overallResult: 'fail',
+        remediatedDate: '2026-06-20',
+      }),
+    ],
     attachments: [buildAttachment()],
   });
 

@@ -1,17 +1,7 @@
 import { html } from './html';
-import type { ItemResult } from '../../domain/checklistItem';
-import type { OverallResult } from '../../domain/inspection';
-import { lightColors, type Tone } from '../../theme/colors';
+import { lightColors } from '../../theme/colors';
 
 const { border, textSecondary, signatureInk } = lightColors;
-
-export const RESULT_TONES: Record<ItemResult | OverallResult | 'unanswered', Tone> = {
-  pass: 'success',
-  fail: 'danger',
-  advisory: 'warning',
-  na: 'neutral',
-  unanswered: 'neutral',
-};
 
 export const REPORT_STYLES = html`<style>
   .overall-result {
