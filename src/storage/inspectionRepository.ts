@@ -1,4 +1,14 @@
-import { and, eq, getTableColumns, isNotNull, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  isNull,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 
 import type { Db } from './database';
 import { selectAsJson } from './jsonRow';
@@ -44,15 +54,31 @@ export async function findInspection(db: Db, id: string): Promise<Inspection | n
   return inspection ?? null;
 }
 
+function createNotFoundError(id: string): AppError {
+  return new AppError('recordNotFound', `Inspection not found: id=${id}`);
+}
+
 export async function getInspection(db: Db, id: string): Promise<Inspection> {
   const inspection = await findInspection(db, id);
-  if (!inspection) throw new AppError('recordNotFound', `Inspection not found: id=${id}`);
+  if (!inspection) throw createNotFoundError(id);
   return inspection;
+}
+
+/** The ids of the inspections that renewal links connect to this one, in either direction. */
+function selectLinkedIds(id: string): SQL {
+  return sql`(
+    WITH RECURSIVE linked (id, predecessor_id) AS (
+      SELECT id, supersedes_inspection_id FROM inspections WHERE id = ${id}
+      UNION
+      SELECT other.id, other.supersedes_inspection_id FROM linked JOIN inspections AS other
+        ON other.id = linked.predecessor_id OR other.supersedes_inspection_id = linked.id
+    )
+    SELECT id FROM linked
+  )`;
 }
 
 /** Returns the renewal chain that contains the inspection, oldest first. */
 export async function readChain(db: Db, id: string): Promise<ChainRecord[]> {
-  const { propertyId } = await getInspection(db, id);
   const records = await db
     .select({
       id: inspections.id,
@@ -61,7 +87,8 @@ export async function readChain(db: Db, id: string): Promise<ChainRecord[]> {
       state: inspections.state,
     })
     .from(inspections)
-    .where(eq(inspections.propertyId, propertyId));
+    .where(inArray(inspections.id, selectLinkedIds(id)));
+  if (records.length === 0) throw createNotFoundError(id);
   return findChain(records, id);
 }
 
