@@ -16,7 +16,7 @@ test('a backup moves the portfolio to a new phone', async ({ page, context }) =>
   await chooseFile(newPhone, backupPath);
   await pressButton(newPhone, 'Restore');
   await pressButton(newPhone, 'Restore backup');
-  await pressButton(newPhone, 'Allow reminders');
+  await pressButton(newPhone, 'Turn on reminders');
   await openTab(newPhone, 'Properties');
 
   await expect(newPhone.getByRole('button', { name: /^7 Weaver Street/ })).toBeVisible();

@@ -1,7 +1,7 @@
 import type { HapticFeedback, System } from '../../src/device/system';
 
 export class FakeSystem implements System {
-  readonly appVersion = '0.0.0';
+  readonly appVersion = '1.0.0';
   regionCode: string | null = 'GB';
   appearance = 'system';
   isSplashScreenVisible = true;

@@ -18,7 +18,9 @@ const DATA_SETS = {
 
 export type DataSetName = keyof typeof DATA_SETS;
 
-const SAMPLE_CERTIFICATE = new TextEncoder().encode('<h1>Sample certificate</h1>');
+const SAMPLE_CERTIFICATE = new TextEncoder().encode(
+  '<body style="font-family: sans-serif; padding: 24px"><h2>Sample certificate</h2><hr><p>The engineer’s own PDF shows here.</p></body>',
+);
 
 /** Without a data set, the device stays as on first launch. */
 export async function seedPreview(device: FakeDevice, dataSetName: string | null): Promise<void> {

@@ -175,7 +175,7 @@ export const backupScenes: Scene[] = [
       await chooseFile(page, FIXTURE_PATH);
       await pressButton(page, 'Restore');
       await pressButton(page, 'Restore backup');
-      await page.getByText('Allow reminders on this phone?').waitFor();
+      await page.getByText('Turn on reminders on this phone?').waitFor();
     },
   },
 ];

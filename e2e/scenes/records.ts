@@ -70,6 +70,7 @@ async function openNewInspectionWithoutProperties(page) {
   );
   await pressButton(page, /^No longer needed/);
   await pressButton(page, 'Go back');
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
 }
 
 const detailScenes: Scene[] = [

@@ -16,6 +16,7 @@ import {
   type SheetOptions,
   type SnackbarAction,
 } from './dialogsContext';
+import { ReportFooterHeightContext } from './footerContext';
 import { useDevice } from './servicesContext';
 import { Sheet } from '../components/common/Sheet';
 import { Snackbar } from '../components/common/Snackbar';
@@ -77,6 +78,7 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
   const { system } = useDevice();
   const [sheet, setSheet] = useState<SheetState | null>(null);
   const [snackbar, setSnackbar] = useState<SnackbarState | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const dialogs = useMemo(() => {
     function showNotice(message: string, action?: SnackbarAction): void {
@@ -96,12 +98,13 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
     <DialogsContext value={dialogs}>
       {/* Not collapsable: otherwise a change of aria-hidden would re-parent the native stack. */}
       <View collapsable={false} style={styles.content} aria-hidden={sheet?.isOpen === true}>
-        {children}
+        <ReportFooterHeightContext value={setFooterHeight}>{children}</ReportFooterHeightContext>
         {snackbar && (
           <Snackbar
             key={snackbar.id}
             message={snackbar.message}
             action={snackbar.action}
+            footerHeight={footerHeight}
             onDismiss={() => setSnackbar((current) => (current === snackbar ? null : current))}
           />
         )}

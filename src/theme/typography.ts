@@ -29,4 +29,7 @@ export const typography = {
   caption: { fontFamily: 'Inter_400Regular', fontSize: 12, lineHeight: 16 },
 };
 
+/** Text in headers and other bars grows less than content, to leave the content room. */
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof typography;

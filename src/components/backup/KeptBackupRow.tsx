@@ -20,7 +20,7 @@ type BackupAction = 'restore' | FileDestination | 'delete';
 function listChoices(canSaveToDirectory: boolean): Choice<BackupAction>[] {
   const choices: Choice<BackupAction>[] = [
     { value: 'restore', label: t('backup.kept.restore'), icon: 'backup-restore' },
-    { value: 'share', label: t('common.share'), icon: 'share-variant-outline' },
+    { value: 'share', label: t('common.share'), icon: 'share-variant' },
     { value: 'directory', label: t('backup.saveToDirectory'), icon: 'folder-download-outline' },
     { value: 'delete', label: t('common.delete'), icon: 'trash-can-outline', isDestructive: true },
   ];

@@ -121,7 +121,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
-  invalid: { borderColor: colors.tones.danger.color },
+  invalid: { borderWidth: 2, margin: -1, borderColor: colors.tones.danger.color },
   button: {
     flex: 1,
     flexDirection: 'row',

@@ -9,9 +9,7 @@ import { Text } from './Text';
 import { t } from '../../i18n/translate';
 import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-
-// A header does not scroll, so its text grows less than the content's.
-const MAX_HEADER_FONT_SCALE = 1.4;
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 
 /** The blue area that reaches under the status bar. */
 export function HeaderSurface({
@@ -49,7 +47,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactE
           <Text
             variant="secondary"
             color="headerTextSecondary"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {overline}
           </Text>
@@ -57,7 +55,7 @@ export function TabHeader({ title, overline, children }: TabHeaderProps): ReactE
             variant="screenTitle"
             color="headerText"
             role="heading"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
@@ -110,7 +108,7 @@ export function StackHeader({
             color="headerText"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {title}
           </Text>
@@ -119,7 +117,7 @@ export function StackHeader({
               variant="secondary"
               color="headerTextSecondary"
               numberOfLines={2}
-              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {subtitle}
             </Text>

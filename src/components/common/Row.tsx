@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
 import { Icon, type IconName } from './Icon';
@@ -104,20 +104,31 @@ interface SwitchRowProps extends RowContentProps {
 }
 
 export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): ReactElement {
-  const toggle = (
-    <Switch
-      accessibilityLabel={content.title}
-      value={value}
-      onValueChange={onChange}
-      hitSlop={12}
-    />
+  return (
+    <View style={[styles.row, styles.content]}>
+      {/* Widens the touch target. Screen readers and keyboards use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.switchLabel}
+      >
+        <RowContent {...content} />
+      </Pressable>
+      <Switch
+        accessibilityLabel={content.title}
+        value={value}
+        onValueChange={onChange}
+        hitSlop={12}
+      />
+    </View>
   );
-  return <Row {...content} trailing={toggle} />;
 }
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', paddingHorizontal: 14, paddingVertical: 11, minHeight: 52 },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
+  switchLabel: { flex: 1, marginVertical: -11, paddingVertical: 11 },
   stackedBadge: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -1,9 +1,11 @@
+import { NavigationContext } from '@react-navigation/native';
 import {
   createContext,
   type ReactElement,
   type ReactNode,
   type Ref,
   useContext,
+  useEffect,
   useState,
 } from 'react';
 import { View } from 'react-native';
@@ -14,10 +16,21 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ReportFooterHeightContext } from '../../providers/footerContext';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
 const FooterHeightContext = createContext(0);
+
+function useReportFooterHeight(height: number): void {
+  // The launch error screen has no navigation.
+  const navigation = useContext(NavigationContext);
+  const reportHeight = useContext(ReportFooterHeightContext);
+  useEffect(() => {
+    if (navigation?.isFocused()) reportHeight(height);
+    return navigation?.addListener('focus', () => reportHeight(height));
+  }, [navigation, reportHeight, height]);
+}
 
 interface ScreenProps {
   header: ReactNode;
@@ -30,21 +43,23 @@ interface ScreenProps {
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
+  useReportFooterHeight(footerHeight);
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <View style={styles.screen}>
       {header}
       <View style={[styles.body, sideInsets]}>
-        <FooterHeightContext value={footer ? footerHeight : 0}>{children}</FooterHeightContext>
+        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
       </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View style={[styles.footer, sideInsets, { paddingBottom: insets.bottom }]}>
             <View
               style={styles.footerContent}
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              onLayout={(event) => setMeasuredHeight(event.nativeEvent.layout.height)}
             >
               {footer}
             </View>

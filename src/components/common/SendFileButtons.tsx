@@ -28,7 +28,7 @@ export function SendFileButtons({ file, onSent }: SendFileButtonsProps): ReactEl
     <>
       <Button
         label={t('common.share')}
-        icon="share-variant-outline"
+        icon="share-variant"
         isDisabled={save.isRunning}
         onPress={share.run}
       />

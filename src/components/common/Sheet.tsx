@@ -136,5 +136,5 @@ const useStyles = createThemedStyles((colors) => ({
     marginRight: -spacing.sm,
     marginBottom: -spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 }));

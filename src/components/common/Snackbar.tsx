@@ -4,22 +4,28 @@ import { Snackbar as PaperSnackbar } from 'react-native-paper';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SnackbarAction } from '../../providers/dialogsContext';
-import { radius, readableColumn } from '../../theme/metrics';
+import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { typography } from '../../theme/typography';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
 
-// Clears a footer or the tab bar.
-const BOTTOM_OFFSET = 72;
+// Clears the tab bar.
+const MIN_BOTTOM_OFFSET = 72;
 
 interface SnackbarProps {
   message: string;
   action?: SnackbarAction;
+  footerHeight: number;
   onDismiss: () => void;
 }
 
-export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactElement {
+export function Snackbar({
+  message,
+  action,
+  footerHeight,
+  onDismiss,
+}: SnackbarProps): ReactElement {
   useAnnouncement(message);
   return (
     <PaperSnackbar
@@ -27,7 +33,7 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactEl
       duration={action ? DURATION_WITH_ACTION_MS : DURATION_MS}
       action={action && { ...action, labelStyle: typography.action }}
       onDismiss={onDismiss}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={[readableColumn, { bottom: Math.max(footerHeight, MIN_BOTTOM_OFFSET) }]}
       style={styles.snackbar}
     >
       {message}
@@ -36,6 +42,5 @@ export function Snackbar({ message, action, onDismiss }: SnackbarProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  wrapper: { ...readableColumn, bottom: BOTTOM_OFFSET },
-  snackbar: { borderRadius: radius.button },
+  snackbar: { marginHorizontal: spacing.lg, borderRadius: radius.button },
 });

@@ -58,7 +58,7 @@ export function PendingCopies({ inspection, copies }: PendingCopiesProps): React
         onPress={() => email.run(unit.id)}
       />
     );
-    return <Row key={unit.id} {...row} badge={emailButton} />;
+    return <Row key={unit.id} {...row} trailing={emailButton} />;
   }
 
   return (

@@ -9,6 +9,7 @@ import { useArchiveActions } from '../../hooks/useArchiveActions';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useRenewalLinks } from '../../hooks/useRenewalLinks';
 import { useReopenInspection } from '../../hooks/useReopenInspection';
+import { formatDate } from '../../i18n/format';
 import { getInspectionName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { type Choice, useDialogs } from '../../providers/dialogsContext';
@@ -97,7 +98,15 @@ export function InspectionMenuButton({
     reopen,
     unlink,
     link: () => offerRenewalLink(id),
-    delete: () => deleteRecord({ kind: 'inspection', id, name }),
+    delete: () =>
+      deleteRecord({
+        kind: 'inspection',
+        id,
+        name: t('inspectionDetail.nameWithDate', {
+          name,
+          date: formatDate(inspection.inspectionDate, inspection.property.region),
+        }),
+      }),
   };
 
   const showMenu = useAction(async () => {

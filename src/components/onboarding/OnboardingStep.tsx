@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { HeaderSurface } from '../common/Header';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
@@ -24,12 +26,19 @@ export function OnboardingStep({
   children,
 }: OnboardingStepProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
     <Screen header={<HeaderSurface />} footer={footer}>
       <ScrollView bounces={false} tabIndex={0}>
         <View style={styles.hero}>
-          {picture}
-          <Text variant="count" color="headerText" role="heading" style={styles.heroText}>
+          {!isCompact && picture}
+          <Text
+            variant="count"
+            color="headerText"
+            role="heading"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.heroText}
+          >
             {title}
           </Text>
           <Text color="headerTextSecondary" style={styles.heroText}>

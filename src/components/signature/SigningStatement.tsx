@@ -36,9 +36,16 @@ function ResultSummary({ items }: Pick<InspectionRecord, 'items'>): ReactElement
 export function SigningStatement({ record }: { record: InspectionRecord }): ReactElement {
   const { inspection, property, items } = record;
   const isCompact = useIsCompactLayout();
+  const summary = items.length > 0 && <ResultSummary items={items} />;
 
   return (
-    <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+    <ScrollView
+      persistentScrollbar
+      tabIndex={0}
+      style={styles.scroll}
+      contentContainerStyle={styles.content}
+    >
+      {isCompact && summary}
       {!isCompact && (
         <Text variant="rowTitle" role="heading">
           {t('signature.title')}
@@ -52,7 +59,7 @@ export function SigningStatement({ record }: { record: InspectionRecord }): Reac
           date: formatDate(inspection.inspectionDate, property.region),
         })}
       </Text>
-      {items.length > 0 && <ResultSummary items={items} />}
+      {!isCompact && summary}
     </ScrollView>
   );
 }

@@ -27,7 +27,9 @@ export function NewTenantSteps({ unit, header }: NewTenantStepsProps): ReactElem
   return (
     <Screen
       header={header}
-      footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
+      footer={
+        <Button variant="tonal" label={t('common.done')} onPress={() => navigation.goBack()} />
+      }
     >
       <ScrollContent>
         <Banner

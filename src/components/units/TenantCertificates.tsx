@@ -41,7 +41,6 @@ function CertificateSelection({ unit }: { unit: UnitEntry }): ReactElement {
         ))}
       </RowCard>
       <Button
-        variant="tonal"
         icon="email-outline"
         label={t('units.newTenant.send', { count: inspectionIds.length })}
         isDisabled={inspectionIds.length === 0}

@@ -102,9 +102,9 @@ export const backup = {
     cancelled: 'Restore cancelled. Nothing has changed.',
     done: 'Backup restored',
     doneWithoutSettings: 'Records restored, but not your settings. Please check them.',
-    permissionTitle: 'Allow reminders on this phone?',
+    permissionTitle: 'Turn on reminders on this phone?',
     permissionMessage: 'Certday reminds you 30, 14 and 7 days before a certificate expires.',
-    permissionConfirm: 'Allow reminders',
+    permissionConfirm: 'Turn on reminders',
     permissionCancel: 'Not now',
   },
   limits: {

@@ -3,7 +3,7 @@ export const dashboard = {
     welcome: 'Welcome to Certday',
     attention_one: '{{count}} needs your attention',
     attention_other: '{{count}} need your attention',
-    noInspections: 'Add your first record',
+    noInspections: 'Let’s get started',
     missing_one: '{{count}} record is missing',
     missing_other: '{{count}} records are missing',
     copies_one: '{{count}} tenant copy is due',

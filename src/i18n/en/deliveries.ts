@@ -38,7 +38,8 @@ export const deliveries = {
     disclaimer: 'These are your own notes, not proof of receipt.',
     deleteLabel: 'Delete the copy for {{name}}, {{date}}',
     deleteTitle: 'Delete this entry?',
-    deleteMessage: 'The copy for {{name}} on {{date}} will leave the log. This can’t be undone.',
+    deleteMessage:
+      'This removes the note that {{name}} got a copy on {{date}}. It can’t be undone.',
     deleted: 'Entry deleted',
     unnamedRecipient: 'Tenant',
   },

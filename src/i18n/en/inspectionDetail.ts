@@ -1,5 +1,6 @@
 export const inspectionDetail = {
   title: 'Inspection',
+  nameWithDate: '{{name}} from {{date}}',
   noResult: 'No overall result yet',
   resultCount: '{{label}}: {{count}}',
   continue: 'Continue',

@@ -18,6 +18,6 @@ export const inspectionList = {
   },
   noProperties: {
     message: 'Every inspection belongs to a property. Add one to get started.',
-    action: 'Add a property',
+    action: 'Add property',
   },
 } as const;

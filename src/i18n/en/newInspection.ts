@@ -2,6 +2,7 @@ export const newInspection = {
   title: 'New inspection',
   description: 'Go through the checklist on site',
   addRecord: 'Add a record',
+  addRecordOfType: 'Add {{type}} for {{target}}',
   startAnInspection: 'Start an inspection',
   start: 'Start inspection',
   property: 'Property',

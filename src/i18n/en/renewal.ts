@@ -27,7 +27,7 @@ export const renewal = {
     description: 'If it belongs on its own, like a second boiler',
     title: 'Unlink this record?',
     message:
-      'Nothing is deleted. This record and the latest of the others will each count by their own expiry date.',
+      'Nothing is deleted. This record leaves the history and is tracked by its own expiry date.',
     confirm: 'Unlink',
     done: 'Record unlinked',
   },

@@ -1,6 +1,6 @@
 export const signature = {
   title: 'Hand the phone to the inspector',
-  statement: '{{inspector}} signs for {{name}} at {{target}}, inspected on {{date}}.',
+  statement: '{{inspector}} signs this {{name}} record for {{target}}, inspected on {{date}}.',
   unnamedInspector: 'The inspector',
   resultCount: {
     pass: '{{count}} pass',

@@ -86,6 +86,14 @@ export function RestoreReview({ backup, fileName, pick }: RestoreReviewProps): R
       <ScrollContent key={progress ? 'progress' : 'review'}>
         {progress && <TaskProgressCard progress={progress} onCancel={cancel} />}
         <BackupFileCard backup={summary} fileName={fileName} />
+        {!progress && !isPhoneEmpty && (
+          <Banner
+            tone="warning"
+            icon="alert-outline"
+            title={t('backup.restore.replacesTitle')}
+            message={t('backup.restore.replacesMessage')}
+          />
+        )}
         <CountTable kind={summary.kind} backupCounts={summary.counts} phoneCounts={phoneCounts} />
         <MissingFilesBanner count={summary.missingFileCount} />
         {summary.kind === 'light' && (
@@ -94,14 +102,6 @@ export function RestoreReview({ backup, fileName, pick }: RestoreReviewProps): R
             icon="image-off-outline"
             title={t('backup.restore.lightTitle')}
             message={t('backup.restore.lightMessage')}
-          />
-        )}
-        {!progress && !isPhoneEmpty && (
-          <Banner
-            tone="warning"
-            icon="alert-outline"
-            title={t('backup.restore.replacesTitle')}
-            message={t('backup.restore.replacesMessage')}
           />
         )}
         {!progress && (

@@ -180,7 +180,7 @@ describe('on first launch', () => {
   test('asks for the permission that the reminders need', async () => {
     const device = await restoreOnFirstLaunch('askable');
 
-    await pressButton('Allow reminders');
+    await pressButton('Turn on reminders');
 
     expect(device.reminderScheduler.pending).toHaveLength(3);
   });

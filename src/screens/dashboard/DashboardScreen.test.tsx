@@ -173,7 +173,7 @@ describe('headline', () => {
   test('asks for a first record when a property has no inspection', async () => {
     await renderInspections();
 
-    expect(screen.getByRole('heading', { name: 'Add your first record' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Let’s get started' })).toBeOnTheScreen();
   });
 });
 

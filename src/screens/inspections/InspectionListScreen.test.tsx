@@ -10,7 +10,12 @@ async function openInspectionList() {
     inspections: [
       buildInspection({ id: 'valid', expiryDate: '2027-06-01' }),
       buildInspection({ id: 'overdue', expiryDate: '2027-01-06' }),
-      buildInspection({ id: 'expiring', expiryDate: '2027-01-14', type: 'eicr', propertyId: 'canal' }),
+      buildInspection({
+        id: 'expiring',
+        expiryDate: '2027-01-14',
+        type: 'eicr',
+        propertyId: 'canal',
+      }),
     ],
   });
   await openTab('Inspections');
@@ -28,7 +33,11 @@ function getListedDates() {
 test('lists the soonest expiry first', async () => {
   await openInspectionList();
 
-  expect(getListedDates()).toEqual(['Expired 6 Jan 2027', 'Expires 14 Jan 2027', 'Expires 1 Jun 2027']);
+  expect(getListedDates()).toEqual([
+    'Expired 6 Jan 2027',
+    'Expires 14 Jan 2027',
+    'Expires 1 Jun 2027',
+  ]);
 });
 
 test.each([
@@ -118,7 +127,7 @@ test('leads to Property Form when there is no property', async () => {
   await renderApp();
   await openTab('Inspections');
 
-  await pressButton('Add a property');
+  await pressButton('Add property');
 
   expect(screen.getByLabelText('Property name')).toBeOnTheScreen();
 });
