@@ -21,7 +21,7 @@ export interface InspectionSummary extends Omit<
   resultCounts: ResultCounts;
 }
 
-export interface PortfolioRows {
+interface PortfolioRows {
   properties: Property[];
   units: Unit[];
   inspections: InspectionSummary[];
