@@ -1,5 +1,6 @@
 // The browser preview: the whole app on a fake device. `?data=` chooses the starting records.
 import '@expo/metro-runtime';
+import './coveredScreens.css';
 
 import { registerRootComponent } from 'expo';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAction } from './useAction';
-import { useWrite } from './useWrite';
+import { useEditorWrite } from './useWrite';
 import { assertPhotoLimit, MAX_PHOTOS_PER_ITEM } from '../domain/photo';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
@@ -19,7 +19,7 @@ interface PhotoInput {
 export function useAddPhotos(target: PhotoTarget, photoCount: number): PhotoInput {
   const dialogs = useDialogs();
   const device = useDevice();
-  const writePhotos = useWrite(addPhotos);
+  const writePhotos = useEditorWrite(addPhotos);
   const [isSaving, setIsSaving] = useState(false);
 
   const add = useAction(async () => {

@@ -1,12 +1,16 @@
-import { eq } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 
 import type { Db } from './database';
 import { insertRows } from './insertRows';
+import { selectAsJson } from './jsonRow';
 import { deliveries } from './schema';
 import type { Delivery } from '../domain/delivery';
 
 export async function listDeliveries(db: Db): Promise<Delivery[]> {
-  return db.select().from(deliveries);
+  const rows = await db
+    .select({ delivery: selectAsJson(getTableColumns(deliveries)) })
+    .from(deliveries);
+  return rows.map((row) => row.delivery);
 }
 
 export async function insertDeliveries(db: Db, rows: readonly Delivery[]): Promise<void> {
