@@ -120,3 +120,12 @@ test('reports a scheduler that throws, and does not reject', async () => {
 
   expect(await reminders.syncReminders()).toEqual({ permission: 'granted', hasFailed: true });
 });
+
+test('schedules the reminders although their ids cannot be stored', async () => {
+  const { scheduler, database, reminders } = await setUp();
+  jest.spyOn(database, 'write').mockRejectedValue(new Error('database or disk is full'));
+
+  await reminders.syncReminders();
+
+  expect(scheduler.pending).toHaveLength(3);
+});

@@ -1,10 +1,11 @@
-import { type ReminderRequest, readReminderRequests } from './reminderRequests';
 import type { Device } from '../../device/device';
 import type { NotificationPermission } from '../../device/reminderScheduler';
 import { TaskQueue } from '../../domain/taskQueue';
 import type { Database } from '../../storage/database';
 import { clearAllReminderIds, setReminderIds } from '../../storage/inspectionRepository';
 import { readSettings } from '../../storage/settingsStore';
+
+import { type ReminderRequest, readReminderRequests } from './reminderRequests';
 
 export interface ReminderStatus {
   permission: NotificationPermission;
@@ -61,7 +62,9 @@ export class ReminderSynchronizer {
   }
 
   private async applyPlan(plan: Map<string, ReminderRequest[]>): Promise<void> {
-    const applied = (this.applied ??= await this.cancelAllReminders());
+    const isRebuild = this.applied === null;
+    if (isRebuild) await this.device.reminderScheduler.cancelAll();
+    const applied = (this.applied ??= new Map<string, AppliedReminders>());
     const changedInspectionIds = new Set<string>();
 
     // Cancelling first keeps the number of pending requests under the iOS limit.
@@ -80,18 +83,14 @@ export class ReminderSynchronizer {
       changedInspectionIds.add(inspectionId);
     }
 
-    if (changedInspectionIds.size === 0) return;
+    // The ids are written last, so that a full disk does not keep reminders from being scheduled.
+    if (!isRebuild && changedInspectionIds.size === 0) return;
     await this.database.write(async (db) => {
+      if (isRebuild) await clearAllReminderIds(db);
       for (const inspectionId of changedInspectionIds) {
         await setReminderIds(db, inspectionId, applied.get(inspectionId)?.ids ?? []);
       }
     });
-  }
-
-  private async cancelAllReminders(): Promise<Map<string, AppliedReminders>> {
-    await this.device.reminderScheduler.cancelAll();
-    await this.database.write(clearAllReminderIds);
-    return new Map();
   }
 
   private async scheduleRequests(requests: ReminderRequest[]): Promise<string[]> {
