@@ -52,3 +52,17 @@ export interface FileSystem {
 export function joinUri(directoryUri: string, ...segments: string[]): string {
   return [directoryUri.replace(/\/$/, ''), ...segments.map(encodeURIComponent)].join('/');
 }
+
+/** Opens the file for `task`, and closes it however the task ends. */
+export async function withFileReader<Result>(
+  fileSystem: FileSystem,
+  uri: string,
+  task: (reader: FileReader) => Promise<Result>,
+): Promise<Result> {
+  const reader = await fileSystem.openReader(uri);
+  try {
+    return await task(reader);
+  } finally {
+    await reader.close();
+  }
+}

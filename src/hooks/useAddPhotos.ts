@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
-import { useAction } from './useAction';
-import { useEditorWrite } from './useWrite';
 import { assertPhotoLimit, MAX_PHOTOS_PER_ITEM } from '../domain/photo';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 import { useDevice } from '../providers/servicesContext';
 import { deleteCacheFiles } from '../services/cacheFiles';
 import { addPhotos, type PhotoSource, type PhotoTarget, pickImages } from '../services/photos';
+
+import { useAction } from './useAction';
+import { useEditorWrite } from './useWrite';
 
 interface PhotoInput {
   openPicker: () => void;

@@ -1,8 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import type { RootParams } from './routes';
-import { TabNavigator } from './TabNavigator';
 import { useHasCompletedOnboarding } from '../hooks/useSettings';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
@@ -28,12 +27,18 @@ import { UnitFormScreen } from '../screens/units/UnitFormScreen';
 import { DocumentViewerScreen } from '../screens/viewers/DocumentViewerScreen';
 import { PhotoViewerScreen } from '../screens/viewers/PhotoViewerScreen';
 
+import type { RootParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
 const Stack = createNativeStackNavigator<RootParams>();
 
 export function RootNavigator(): ReactElement {
   const hasCompletedOnboarding = useHasCompletedOnboarding();
+  const isMotionReduced = useReducedMotion();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+    >
       {hasCompletedOnboarding ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />
       ) : (
@@ -56,7 +61,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="About" component={AboutScreen} />
 
       {/* Not native modals, which would cover the app's sheets and snackbar. */}
-      <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 250 }}>
+      <Stack.Group
+        screenOptions={{
+          animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+          animationDuration: 250,
+        }}
+      >
         <Stack.Screen name="PropertyForm" component={PropertyFormScreen} />
         <Stack.Screen name="UnitForm" component={UnitFormScreen} />
         <Stack.Screen name="NewTenant" component={NewTenantScreen} />

@@ -1,8 +1,6 @@
 // Turns a picked document or a camera image into a validated file that is ready to be stored.
-import { deleteCacheFiles } from './cacheFiles';
-import { createTemporaryDirectory } from './temporaryFiles';
 import type { Device } from '../device/device';
-import { joinUri } from '../device/fileSystem';
+import { joinUri, withFileReader } from '../device/fileSystem';
 import type { ImageFile } from '../device/images';
 import {
   ATTACHMENT_MIME_TYPES,
@@ -16,19 +14,19 @@ import { getToday } from '../domain/dates';
 import { t } from '../i18n/translate';
 import { writePickerTarget } from '../storage/pickerTargetStore';
 
+import { deleteCacheFiles } from './cacheFiles';
+import { createTemporaryDirectory } from './temporaryFiles';
+
 interface CacheFile {
   uri: string;
   name: string;
 }
 
-async function readMetadata(device: Device, file: CacheFile): Promise<AttachmentMetadata> {
-  const reader = await device.fileSystem.openReader(file.uri);
-  try {
+function readMetadata(device: Device, file: CacheFile): Promise<AttachmentMetadata> {
+  return withFileReader(device.fileSystem, file.uri, async (reader) => {
     const header = await reader.read(0, FILE_HEADER_BYTE_COUNT);
     return parseAttachmentFile(file.name, reader.byteCount, header);
-  } finally {
-    await reader.close();
-  }
+  });
 }
 
 /** Moves the file to a temporary directory, so that an abandoned form leaves nothing for good. */

@@ -1,10 +1,11 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 
+import type { Delivery } from '../domain/delivery';
+
 import type { Db } from './database';
 import { insertRows } from './insertRows';
 import { selectAsJson } from './jsonRow';
 import { deliveries } from './schema';
-import type { Delivery } from '../domain/delivery';
 
 export async function listDeliveries(db: Db): Promise<Delivery[]> {
   const rows = await db

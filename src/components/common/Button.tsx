@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { getContentColor, Text } from './Text';
-import { Touchable } from './Touchable';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+
+import { Icon, type IconName } from './Icon';
+import { getContentColor, Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface ButtonProps {
   label: string;
@@ -19,6 +20,7 @@ interface ButtonProps {
   isDisabled?: boolean;
   /** Replaces `label` for screen readers, where the label alone is ambiguous. */
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +34,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -55,7 +58,12 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={getContentColor(colors, contentColor)} />}
       {icon && !isLoading && <Icon name={icon} size={isLink ? 18 : 20} color={contentColor} />}
-      <Text variant={isLink ? 'action' : 'button'} color={contentColor} style={styles.label}>
+      <Text
+        variant={isLink ? 'action' : 'button'}
+        color={contentColor}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -29,13 +29,14 @@ interface TextProps extends NativeTextProps {
 export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
+  maxFontSizeMultiplier = 2,
   style,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[typography[variant], { color: getContentColor(colors, color) }, style]}
     />

@@ -9,6 +9,7 @@ import { useDialogs } from '../../providers/dialogsContext';
 import type { DraftStore } from '../../services/draftStore';
 import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 
@@ -53,15 +54,21 @@ export function ChecklistProgress({
     <View style={styles.surface}>
       <View style={styles.content}>
         <View style={styles.summary}>
-          <Text variant="action" style={styles.count}>
+          <Text variant="action" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.count}>
             {t('labels.checkedCount', { answeredCount, itemCount: items.length })}
           </Text>
           {unansweredIds.size > 0 && !isReordering && (
-            <Button variant="link" label={t('editor.passTheRest')} onPress={passUnansweredItems} />
+            <Button
+              variant="link"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              label={t('editor.passTheRest')}
+              onPress={passUnansweredItems}
+            />
           )}
           {items.length > 1 && (
             <Button
               variant="link"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               label={isReordering ? t('common.done') : t('editor.reorder')}
               onPress={onToggleReordering}
             />
@@ -84,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
     marginRight: -spacing.xs,
   },
   count: { flexGrow: 1, paddingVertical: spacing.md },

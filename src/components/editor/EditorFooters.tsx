@@ -7,6 +7,7 @@ import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useReopenInspection } from '../../hooks/useReopenInspection';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../common/Button';
 
 export function DraftFooter({ complete }: { complete: Action<[]> }): ReactElement {
@@ -21,6 +22,7 @@ export function DraftFooter({ complete }: { complete: Action<[]> }): ReactElemen
           // A second tap must not close the screen below.
           if (navigation.isFocused()) navigation.goBack();
         }}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.secondary}
       />
       <Button
@@ -28,6 +30,7 @@ export function DraftFooter({ complete }: { complete: Action<[]> }): ReactElemen
         icon={isCompact ? undefined : 'check'}
         isLoading={complete.isRunning}
         onPress={complete.run}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.primary}
       />
     </View>

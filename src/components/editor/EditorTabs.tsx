@@ -4,14 +4,12 @@ import { View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const EDITOR_TABS = ['checklist', 'details', 'signature'] as const;
 export type EditorTab = (typeof EDITOR_TABS)[number];
-
-// The three labels share one line, so they grow less than other text.
-const MAX_TAB_FONT_SCALE = 1.4;
 
 interface EditorTabBarProps {
   selectedTab: EditorTab;
@@ -36,7 +34,7 @@ export function EditorTabBar({ selectedTab, onSelect }: EditorTabBarProps): Reac
               <Text
                 variant="action"
                 color={isSelected ? 'primary' : 'textSecondary'}
-                maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
                 {t(`editor.tabs.${tab}`)}
               </Text>

@@ -1,7 +1,8 @@
 // The sheets that edit a list of items, shared by inspections and templates.
-import { ItemTextForm } from './ItemTextForm';
 import { t } from '../../i18n/translate';
 import type { Choice, Dialogs } from '../../providers/dialogsContext';
+
+import { ItemTextForm } from './ItemTextForm';
 
 type ItemEdit =
   { kind: 'rename'; text: string } | { kind: 'move'; toIndex: number } | { kind: 'delete' };
@@ -27,7 +28,7 @@ function listActions({ index, itemCount }: ItemContext): Choice<ItemAction>[] {
   }
   return [
     ...actions,
-    { value: 'delete', label: t('common.delete'), icon: 'delete-outline', isDestructive: true },
+    { value: 'delete', label: t('common.delete'), icon: 'trash-can-outline', isDestructive: true },
   ];
 }
 

@@ -3,9 +3,10 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { Inflate } from 'fflate';
 
-import { type ArchiveEntry, createDataView } from './centralDirectory';
-import type { FileReader, FileSystem } from '../../device/fileSystem';
+import type { FileReader } from '../../device/fileSystem';
 import { BackupRefusal } from '../../domain/backup/refusal';
+
+import { type ArchiveEntry, createDataView } from './centralDirectory';
 
 const LOCAL_HEADER_SIGNATURE = 0x04034b50;
 const LOCAL_HEADER_BYTES = 30;
@@ -73,18 +74,4 @@ export async function readEntry(reader: FileReader, entry: ArchiveEntry): Promis
     throw createDamageRefusal(entry, 'CRC-32 mismatch');
   }
   return bytes;
-}
-
-/** Opens the file for `task`, and closes it however the task ends. */
-export async function withFileReader<Result>(
-  fileSystem: FileSystem,
-  uri: string,
-  task: (reader: FileReader) => Promise<Result>,
-): Promise<Result> {
-  const reader = await fileSystem.openReader(uri);
-  try {
-    return await task(reader);
-  } finally {
-    await reader.close();
-  }
 }

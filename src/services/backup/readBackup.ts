@@ -1,5 +1,6 @@
 import type { Device } from '../../device/device';
 import { type FileReader, joinUri } from '../../device/fileSystem';
+import { withFileReader } from '../../device/fileSystem';
 import {
   type BackupData,
   DATA_ENTRY_NAME,
@@ -11,7 +12,7 @@ import { parseBackupData, parseManifest } from '../../domain/backup/parseBackup'
 import { BackupRefusal } from '../../domain/backup/refusal';
 import { formatFileSize } from '../../i18n/format';
 import { getStoredFilePath, listFilesOfRows, type StoredFile } from '../../storage/storedFiles';
-import { readEntry, withFileReader } from '../archive/archiveReader';
+import { readEntry } from '../archive/archiveReader';
 import { type ArchiveEntry, readCentralDirectory } from '../archive/centralDirectory';
 import { withTemporaryDirectory, writeFileBytes } from '../temporaryFiles';
 

@@ -1,15 +1,16 @@
-import { FileExtractor } from './fileExtractor';
-import type { Backup } from './readBackup';
 import type { Device } from '../../device/device';
+import { withFileReader } from '../../device/fileSystem';
 import type { Settings } from '../../domain/settings';
 import { t } from '../../i18n/translate';
 import { replaceAllRecords } from '../../storage/allRecords';
 import { markOnboardingComplete, updateSettings } from '../../storage/settingsStore';
-import { withFileReader } from '../archive/archiveReader';
 import { runSteps, startStage, type TaskControl } from '../longTask';
 import { deleteOrphanFiles } from '../recordFiles';
 import type { Services } from '../services';
 import { withTemporaryDirectory } from '../temporaryFiles';
+
+import { FileExtractor } from './fileExtractor';
+import type { Backup } from './readBackup';
 
 interface RestoreRequest {
   backup: Backup;
