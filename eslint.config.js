@@ -29,10 +29,7 @@ module.exports = defineConfig([
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
         },

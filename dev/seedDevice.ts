@@ -1,4 +1,3 @@
-import { createEmptyRecords } from './builders';
 import type { Device } from '../src/device/device';
 import type { Records } from '../src/domain/records';
 import { openServices, type Services } from '../src/services/services';
@@ -10,6 +9,8 @@ import {
   listStoredFiles,
   type StoredFile,
 } from '../src/storage/storedFiles';
+
+import { createEmptyRecords } from './builders';
 
 function encodeFileName(file: StoredFile): Uint8Array {
   return new TextEncoder().encode(`content of ${file.fileName}`);

@@ -2,8 +2,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { writeFile } from 'node:fs/promises';
 
-import { printPdf, readPdfPages } from './pdf';
-import { openPreview, pressButton, tapReminder } from './preview';
 import {
   buildChecklistItem,
   buildInspection,
@@ -14,6 +12,9 @@ import {
 import type { PrintJob } from '../src/device/documents';
 import { renderReport } from '../src/services/report/renderReport';
 import { buildReportContent } from '../test/buildReportContent';
+
+import { printPdf, readPdfPages } from './pdf';
+import { openPreview, pressButton, tapReminder } from './preview';
 
 const A4_PAGE = { pageWidth: 595, pageHeight: 842, pageMargin: 40 };
 const MULTILINGUAL_TEXT =

@@ -2,8 +2,9 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { findChromiumPath } from './findChromiumPath';
 import { darkColors, lightColors } from '../src/theme/colors';
+
+import { findChromiumPath } from './findChromiumPath';
 
 interface IconSpec {
   fileName: string;

@@ -1,7 +1,6 @@
 // Backup and restore through the services.
 import JSZip from 'jszip';
 
-import { buildBackupRecords } from './backupRecords';
 import { FakeDevice } from '../dev/fakes/fakeDevice';
 import { seedDevice } from '../dev/seedDevice';
 import { joinUri } from '../src/device/fileSystem';
@@ -12,6 +11,8 @@ import type { Services } from '../src/services/services';
 import { withTemporaryDirectory, writeFileBytes } from '../src/services/temporaryFiles';
 import { readAllRecords } from '../src/storage/allRecords';
 import { STORED_FILE_DIRECTORIES } from '../src/storage/storedFiles';
+
+import { buildBackupRecords } from './backupRecords';
 
 export function createControl() {
   return { signal: new AbortController().signal, onProgress: jest.fn() };

@@ -1,7 +1,8 @@
 // Backup and restore through the screens.
+import type { FakeDevice } from '../dev/fakes/fakeDevice';
+
 import { flushUpdates } from './renderApp';
 import { openTab, pressButton } from './userActions';
-import type { FakeDevice } from '../dev/fakes/fakeDevice';
 
 export async function openBackupScreen(kind = 'full') {
   await openTab('Settings');

@@ -1,12 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 
-import { advanceTime, flushUpdates, readRecords, renderApp } from './renderApp';
-import { pressButton, pressElement, tapReminder } from './userActions';
 import { buildChecklistItem, buildInspection, buildProperty } from '../dev/builders';
 import type { FakeDevice } from '../dev/fakes/fakeDevice';
 import type { ChecklistItem } from '../src/domain/checklistItem';
 import type { Inspection } from '../src/domain/inspection';
 import type { Records } from '../src/domain/records';
+
+import { advanceTime, flushUpdates, readRecords, renderApp } from './renderApp';
+import { pressButton, pressElement, tapReminder } from './userActions';
 
 const ITEM_TEXTS = ['Flue', 'Vents', 'Pipework'];
 const TYPING_PAUSE_MS = 1000;

@@ -3,8 +3,9 @@ import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 
-import { flushUpdates } from './renderApp';
 import { FakeSqlConnection } from '../dev/fakes/fakeSqlConnection';
+
+import { flushUpdates } from './renderApp';
 import '../index';
 
 jest.mock('expo', () => ({

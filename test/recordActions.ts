@@ -1,11 +1,12 @@
 // The ways to New Inspection and to the actions of Inspection Detail.
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, renderApp } from './renderApp';
-import { openTab, pressButton, pressElement, tapReminder } from './userActions';
 import { buildProperty } from '../dev/builders';
 import type { FakeDevice } from '../dev/fakes/fakeDevice';
 import type { Records } from '../src/domain/records';
+
+import { flushUpdates, renderApp } from './renderApp';
+import { openTab, pressButton, pressElement, tapReminder } from './userActions';
 
 export async function openNewInspection(records: Partial<Records> = {}) {
   const device = await renderApp({ properties: [buildProperty()], ...records });

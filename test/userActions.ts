@@ -1,8 +1,9 @@
 // What a user does on any screen. Each action waits until the app has responded.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates } from './renderApp';
 import type { FakeDevice } from '../dev/fakes/fakeDevice';
+
+import { flushUpdates } from './renderApp';
 
 type Name = string | RegExp;
 

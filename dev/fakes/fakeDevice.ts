@@ -1,3 +1,7 @@
+import type { Device } from '../../src/device/device';
+import type { ImageResizer } from '../../src/device/images';
+import type { SqlConnection } from '../../src/device/sqlConnection';
+
 import { FakeDocumentPicker, FakePdfPrinter } from './fakeDocuments';
 import { FakeFileSystem } from './fakeFileSystem';
 import { FakeImagePicker, FakeImageResizer } from './fakeImages';
@@ -7,9 +11,6 @@ import { type FakeDirectoryExporter, FakeMailComposer, FakeShareSheet } from './
 import { FakeSqlConnection } from './fakeSqlConnection';
 import { FakeSystem } from './fakeSystem';
 import { FakeCalendar, FakeDocumentView, FakeImageView } from './fakeViews';
-import type { Device } from '../../src/device/device';
-import type { ImageResizer } from '../../src/device/images';
-import type { SqlConnection } from '../../src/device/sqlConnection';
 
 /** A phone in memory that behaves like iOS. Its data outlives an `App`, so tests can restart. */
 export class FakeDevice implements Device {

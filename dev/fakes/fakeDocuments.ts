@@ -1,4 +1,3 @@
-import type { FakeFileSystem } from './fakeFileSystem';
 import type {
   DocumentPicker,
   PdfPrinter,
@@ -6,6 +5,8 @@ import type {
   PrintJob,
 } from '../../src/device/documents';
 import { AppError } from '../../src/domain/errors';
+
+import type { FakeFileSystem } from './fakeFileSystem';
 
 /** The "PDF" that it writes holds the job's HTML. */
 export class FakePdfPrinter implements PdfPrinter {

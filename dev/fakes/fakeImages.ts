@@ -1,6 +1,7 @@
-import type { FakeFileSystem } from './fakeFileSystem';
 import type { ImageFile, ImagePicker, ImageResizer } from '../../src/device/images';
 import { AppError } from '../../src/domain/errors';
+
+import type { FakeFileSystem } from './fakeFileSystem';
 
 export class FakeImagePicker implements ImagePicker {
   isCameraDenied = false;

@@ -4,11 +4,12 @@ import './coveredScreens.css';
 
 import { registerRootComponent } from 'expo';
 
+import { App } from '../../src/App';
+import type { FakeDevice } from '../fakes/fakeDevice';
+
 import { createPreviewDevice } from './previewDevice';
 import { PreviewFrame } from './PreviewFrame';
 import { seedPreview } from './seedPreview';
-import { App } from '../../src/App';
-import type { FakeDevice } from '../fakes/fakeDevice';
 
 declare global {
   interface Window {

@@ -1,10 +1,11 @@
-import { drawJpeg } from './canvas';
-import { PreviewDocumentView, PreviewImageView } from './previewViews';
 import type { SharedFile } from '../../src/device/documents';
 import type { ImageFile } from '../../src/device/images';
 import { AppError } from '../../src/domain/errors';
 import { FakeDevice } from '../fakes/fakeDevice';
 import type { FakeFileSystem } from '../fakes/fakeFileSystem';
+
+import { drawJpeg } from './canvas';
+import { PreviewDocumentView, PreviewImageView } from './previewViews';
 
 function openFileInput(accept: string, isMultiple: boolean): Promise<File[]> {
   return new Promise((resolve) => {

@@ -1,12 +1,13 @@
 import { type CalendarDate, getToday } from '../../src/domain/dates';
 import type { Records } from '../../src/domain/records';
+import { createEmptyRecords } from '../builders';
 import type { FakeDevice } from '../fakes/fakeDevice';
 import { createGeneratedPortfolio } from '../sample/generatedPortfolio';
 import { createLongTextPortfolio } from '../sample/longTextPortfolio';
 import { createSamplePortfolio } from '../sample/samplePortfolio';
 import { seedDevice } from '../seedDevice';
+
 import { drawSamplePhotos } from './samplePhotos';
-import { createEmptyRecords } from '../builders';
 
 const DATA_SETS = {
   empty: createEmptyRecords,

@@ -3,6 +3,7 @@ import { STANDARD_TYPES, type StandardType } from '../../src/domain/inspectionTy
 import type { Records } from '../../src/domain/records';
 import type { Unit } from '../../src/domain/unit';
 import { buildProperty, buildUnit } from '../builders';
+
 import { PortfolioBuilder } from './portfolioBuilder';
 
 const UNITS_PER_PROPERTY = 5;

@@ -1,6 +1,7 @@
-import { createSamplePortfolio } from './samplePortfolio';
 import type { CalendarDate } from '../../src/domain/dates';
 import type { Records } from '../../src/domain/records';
+
+import { createSamplePortfolio } from './samplePortfolio';
 
 const LONG_NOTE =
   'Przewód spalinowy wymaga ponownego uszczelnienia przed sezonem grzewczym. ' +

@@ -5,6 +5,7 @@ import type { InspectionType } from '../../src/domain/inspectionType';
 import type { Records } from '../../src/domain/records';
 import type { Unit } from '../../src/domain/unit';
 import { buildAttachment, buildProperty, buildUnit } from '../builders';
+
 import { PortfolioBuilder } from './portfolioBuilder';
 
 const PROPERTIES = [

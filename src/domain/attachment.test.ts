@@ -1,6 +1,7 @@
-import { getAttachmentExportName, parseAttachmentFile } from './attachment';
 import { buildAttachment } from '../../dev/builders';
 import { JPEG_BYTES, PDF_BYTES, PNG_BYTES } from '../../test/pickedFiles';
+
+import { getAttachmentExportName, parseAttachmentFile } from './attachment';
 
 test.each([
   ['application/pdf', PDF_BYTES],

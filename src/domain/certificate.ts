@@ -1,6 +1,9 @@
 // A filed certificate is a complete inspection with no items.
 import { z } from 'zod';
 
+import { formatDate } from '../i18n/format';
+import { t } from '../i18n/translate';
+
 import type { PendingAttachment } from './attachment';
 import { calendarDateSchema } from './fields';
 import {
@@ -17,8 +20,6 @@ import {
   subjectFormSchema,
 } from './newInspection';
 import type { InspectionEntry } from './portfolio';
-import { formatDate } from '../i18n/format';
-import { t } from '../i18n/translate';
 
 const certificateFormSchema = z.object({
   subject: subjectFormSchema,

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { t } from '../i18n/translate';
+
 import {
   createOptionalSchema,
   createOptionalTextSchema,
@@ -7,7 +9,6 @@ import {
   idSchema,
   MAX_NOTE_LENGTH,
 } from './fields';
-import { t } from '../i18n/translate';
 
 const MAX_ITEM_TEXT_LENGTH = 500;
 

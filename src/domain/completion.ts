@@ -1,3 +1,5 @@
+import { t } from '../i18n/translate';
+
 import { countResults } from './checklistItem';
 import {
   type DateLimits,
@@ -10,7 +12,6 @@ import {
 } from './draftContent';
 import { type InspectionDetails, isExpiryRequired } from './inspection';
 import type { InspectionType } from './inspectionType';
-import { t } from '../i18n/translate';
 
 /** Where a value is missing or invalid. */
 export type CompletionError =

@@ -1,6 +1,7 @@
-import { createCoverageRows, listMissingRecords, listTypeCoverage } from './coverage';
 import { buildInspection, buildProperty, buildUnit } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { createCoverageRows, listMissingRecords, listTypeCoverage } from './coverage';
 
 const UNITS = [buildUnit(), buildUnit({ id: 'unit-2', label: 'Flat 2' })];
 const GAS_PROPERTY = buildProperty({ requiredTypes: ['gas'] });

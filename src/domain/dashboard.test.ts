@@ -1,6 +1,7 @@
-import { createDashboardSummary } from './dashboard';
 import { buildInspection, buildProperty } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { createDashboardSummary } from './dashboard';
 
 function summarizeInspections(...inspections) {
   const properties = [buildProperty({ requiredTypes: [] })];

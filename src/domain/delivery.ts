@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { t } from '../i18n/translate';
+
 import { type CalendarDate, compareDates } from './dates';
 import {
   calendarDateSchema,
@@ -10,7 +12,6 @@ import {
   idSchema,
   timestampSchema,
 } from './fields';
-import { t } from '../i18n/translate';
 
 export const DELIVERY_METHODS = ['email', 'hand', 'post', 'displayed'] as const;
 

@@ -1,14 +1,15 @@
 // The part of an inspection that the editor changes, and the rules for storing it.
 import { z } from 'zod';
 
+import { formatDate } from '../i18n/format';
+import { t } from '../i18n/translate';
+
 import { type ChecklistItem, checklistItemSchema } from './checklistItem';
 import { indexById } from './collections';
 import type { CalendarDate } from './dates';
 import { type InspectionDetails, inspectionDetailsShape, validateDateOrder } from './inspection';
 import type { InspectionRecord } from './records';
 import type { Region } from './region';
-import { formatDate } from '../i18n/format';
-import { t } from '../i18n/translate';
 
 const detailsSchema = z.object(inspectionDetailsShape);
 const orderedDetailsSchema = detailsSchema.superRefine(validateDateOrder);

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { t } from '../i18n/translate';
+
 import type { CalendarDate } from './dates';
 import {
   calendarDateSchema,
@@ -12,7 +14,6 @@ import {
 } from './fields';
 import { type InspectionType, inspectionTypeSchema } from './inspectionType';
 import { signatureSchema } from './signature';
-import { t } from '../i18n/translate';
 
 const MAX_CUSTOM_TYPE_NAME_LENGTH = 60;
 

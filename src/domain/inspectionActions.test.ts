@@ -1,6 +1,7 @@
-import { getPrimaryAction, listMenuActions } from './inspectionActions';
 import { buildInspection } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { getPrimaryAction, listMenuActions } from './inspectionActions';
 
 const ARCHIVED_AT = '2026-12-01T09:00:00.000Z';
 

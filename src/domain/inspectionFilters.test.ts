@@ -1,13 +1,18 @@
-import { filterInspections, sortByExpiry } from './inspectionFilters';
 import { buildInspection } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { filterInspections, sortByExpiry } from './inspectionFilters';
 
 const { inspections } = buildPortfolio({
   inspections: [
     buildInspection({ id: 'undated', expiryDate: null }),
     buildInspection({ id: 'renewed', expiryDate: '2026-12-01' }),
     buildInspection({ id: 'valid', supersedesInspectionId: 'renewed' }),
-    buildInspection({ id: 'archived', expiryDate: '2027-01-10', archivedAt: '2026-12-01T09:00:00Z' }),
+    buildInspection({
+      id: 'archived',
+      expiryDate: '2027-01-10',
+      archivedAt: '2026-12-01T09:00:00Z',
+    }),
     buildInspection({ id: 'overdue', expiryDate: '2027-01-08' }),
     buildInspection({ id: 'overdue-draft', expiryDate: '2027-01-07', state: 'draft' }),
     buildInspection({ id: 'expiring', expiryDate: '2027-02-08' }),

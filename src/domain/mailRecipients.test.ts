@@ -1,5 +1,6 @@
-import { getMailRecipients } from './mailRecipients';
 import { buildUnit } from '../../dev/builders';
+
+import { getMailRecipients } from './mailRecipients';
 
 test('joint tenants of one unit are not in BCC', () => {
   const unit = buildUnit({

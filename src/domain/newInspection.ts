@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { t } from '../i18n/translate';
+
 import { type CalendarDate, createTimestamp } from './dates';
 import { calendarDateSchema, idSchema } from './fields';
 import {
@@ -9,7 +11,6 @@ import {
   validateCustomTypeName,
 } from './inspection';
 import type { Inspector } from './inspector';
-import { t } from '../i18n/translate';
 
 /** Narrows the input of an optional text field to what a controlled input holds: text or null. */
 export function createFormTextSchema(

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { t } from '../i18n/translate';
+
 import {
   createOptionalTextSchema,
   createRequiredTextSchema,
@@ -9,7 +11,6 @@ import {
 } from './fields';
 import { type StandardType, standardTypeSchema } from './inspectionType';
 import { type Region, regionSchema } from './region';
-import { t } from '../i18n/translate';
 
 export const DEFAULT_REQUIRED_TYPES: Record<Region, StandardType[]> = {
   UK: ['gas', 'eicr', 'alarm'],

@@ -1,6 +1,7 @@
-import { findChain, listLinkCandidates } from './renewalChain';
 import { buildInspection, buildUnit } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { findChain, listLinkCandidates } from './renewalChain';
 
 function listCandidateIds(others, overrides = {}) {
   const inspection = buildInspection({

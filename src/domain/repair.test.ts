@@ -1,6 +1,7 @@
-import { getRepairDueDate, isValidRepairDate } from './repair';
 import { buildInspection, buildProperty } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { getRepairDueDate, isValidRepairDate } from './repair';
 
 test.each([
   ['UK', 'eicr', '2027-01-17'],

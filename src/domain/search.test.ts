@@ -1,6 +1,7 @@
-import { createSearchIndex, findSearchResults } from './search';
 import { buildInspection, buildProperty, buildUnit } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { createSearchIndex, findSearchResults } from './search';
 
 function searchRecords(records, query: string) {
   return findSearchResults(createSearchIndex(buildPortfolio(records)), query);
@@ -22,9 +23,12 @@ test.each([
   expect(searchIds({ units: [buildUnit({ tenantName })] }, query)).toEqual(['unit-1']);
 });
 
-test.each(['%', '_', '.*', '[', "'", ' ', 'sian jones'])('"%s" does not find SIÂN O’Brien', (query) => {
-  expect(searchIds({ units: [buildUnit({ tenantName: 'SIÂN O’Brien' })] }, query)).toEqual([]);
-});
+test.each(['%', '_', '.*', '[', "'", ' ', 'sian jones'])(
+  '"%s" does not find SIÂN O’Brien',
+  (query) => {
+    expect(searchIds({ units: [buildUnit({ tenantName: 'SIÂN O’Brien' })] }, query)).toEqual([]);
+  },
+);
 
 test.each([
   ['ls62qf', 'LS6 2QF'],

@@ -1,3 +1,7 @@
+import { joinParts } from '../i18n/format';
+import { formatAddress, getTypeName } from '../i18n/names';
+import { t } from '../i18n/translate';
+
 import { groupBy } from './collections';
 import { isDue, sortByExpiry } from './inspectionFilters';
 import { INSPECTION_TYPES } from './inspectionType';
@@ -6,9 +10,6 @@ import { REGIONS } from './region';
 import { normalizeSearchText, splitSearchWords } from './searchText';
 import type { InspectionStatus } from './status';
 import type { Unit } from './unit';
-import { joinParts } from '../i18n/format';
-import { formatAddress, getTypeName } from '../i18n/names';
-import { t } from '../i18n/translate';
 
 export const SEARCH_KINDS = ['property', 'unit', 'inspection', 'inspector'] as const;
 

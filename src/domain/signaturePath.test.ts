@@ -1,5 +1,6 @@
-import { createSignaturePath, getSignatureViewBox } from './signaturePath';
 import { buildSignature } from '../../dev/builders';
+
+import { createSignaturePath, getSignatureViewBox } from './signaturePath';
 
 function buildStroke(...coordinates: [number, number][]) {
   return coordinates.map(([x, y]) => ({ x, y }));

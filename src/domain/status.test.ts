@@ -1,6 +1,7 @@
-import { getWorstStatus } from './status';
 import { buildInspection } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { getWorstStatus } from './status';
 
 function getEntry(overrides) {
   return buildPortfolio({ inspections: [buildInspection(overrides)] }, '2027-01-09').inspections[0];

@@ -1,6 +1,7 @@
-import { listDueCopies } from './tenantCopies';
 import { buildDelivery, buildInspection, buildProperty, buildUnit } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { listDueCopies } from './tenantCopies';
 
 const unit = buildUnit({ tenantName: 'Priya Nair' });
 const gasCheck = buildInspection({ inspectionDate: '2027-02-01', expiryDate: '2028-02-01' });

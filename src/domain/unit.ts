@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { t } from '../i18n/translate';
+
 import {
   createDefaultedSchema,
   createOptionalSchema,
@@ -10,7 +12,6 @@ import {
   optionalEmailSchema,
   timestampSchema,
 } from './fields';
-import { t } from '../i18n/translate';
 
 export const tenantSchema = z.object({
   tenantName: createOptionalTextSchema(),

@@ -1,6 +1,7 @@
-import { countExpiries, listExpiryMonths } from './upcomingExpiries';
 import { buildInspection } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
+
+import { countExpiries, listExpiryMonths } from './upcomingExpiries';
 
 test('lists twelve consecutive months when today is the last day of a long month', () => {
   const months = listExpiryMonths(buildPortfolio({}, '2027-01-31'));

@@ -1,7 +1,8 @@
-import { useUpdateTracking } from './useUpdateTracking';
 import { createTimestamp } from '../domain/dates';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
+
+import { useUpdateTracking } from './useUpdateTracking';
 
 interface ArchiveActions {
   archive: () => Promise<void>;

@@ -1,11 +1,12 @@
-import { type Action, useAction } from './useAction';
-import { useOpenFile } from './useOpenFile';
-import { useWrite } from './useWrite';
 import type { Attachment } from '../domain/attachment';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 import { useDevice } from '../providers/servicesContext';
 import { deleteAttachment, exportAttachment } from '../services/attachments';
+
+import { type Action, useAction } from './useAction';
+import { useOpenFile } from './useOpenFile';
+import { useWrite } from './useWrite';
 
 interface AttachmentActions {
   view: Action<[]>;

@@ -1,7 +1,8 @@
-import { useSettings, useUpdateSettings } from './useSettings';
 import type { BackupIdentity } from '../domain/backup/backupFileName';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
+
+import { useSettings, useUpdateSettings } from './useSettings';
 
 /**
  * Returns a function that asks whether a backup was saved off the phone, which the share sheet does

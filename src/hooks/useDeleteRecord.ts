@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useWrite } from './useWrite';
 import { formatList } from '../i18n/format';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 import { useServices } from '../providers/servicesContext';
 import { deleteRecord } from '../services/deleteRecord';
 import { listStoredFiles, type RecordScope } from '../storage/storedFiles';
+
+import { useWrite } from './useWrite';
 
 interface Deletion extends RecordScope {
   name: string;

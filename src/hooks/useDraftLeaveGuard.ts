@@ -1,10 +1,11 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 
-import { useDraftState } from './useDraftStore';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 import type { DraftStore } from '../services/draftStore';
+
+import { useDraftState } from './useDraftStore';
 
 /**
  * Saves before the editor closes, and asks if anything would still be lost. Returns a function

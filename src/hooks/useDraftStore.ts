@@ -2,12 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { useRefreshEditedRecord } from './useInspectionRecord';
-import { useSyncReminders } from './useReminderStatus';
 import type { InspectionRecord } from '../domain/records';
 import { useServices } from '../providers/servicesContext';
 import { type DraftState, DraftStore } from '../services/draftStore';
 import type { RenewalNeighbors } from '../storage/renewalNeighbors';
+
+import { useRefreshEditedRecord } from './useInspectionRecord';
+import { useSyncReminders } from './useReminderStatus';
 
 /** Creates the editor's store, which also saves when the screen or the app leaves the front. */
 export function useDraftStore(record: InspectionRecord, neighbors: RenewalNeighbors): DraftStore {

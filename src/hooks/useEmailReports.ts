@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useWrite } from './useWrite';
 import type { ShareSheet } from '../device/sharing';
 import { getToday } from '../domain/dates';
 import { formatUnitLabels } from '../i18n/describeTenantCopies';
@@ -15,6 +14,8 @@ import {
   type ReportMail,
   type ReportMailRequest,
 } from '../services/report/reportMail';
+
+import { useWrite } from './useWrite';
 
 async function confirmMissingFiles(dialogs: Dialogs, mail: ReportMail): Promise<boolean> {
   const count = mail.missingFileNames.length;

@@ -1,6 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useWrite } from './useWrite';
 import { useDevice } from '../providers/servicesContext';
 import {
   type BackupRequest,
@@ -8,6 +7,8 @@ import {
   type CreatedBackup,
 } from '../services/backup/createBackup';
 import { type KeptBackup, listKeptBackups } from '../services/backup/keptBackups';
+
+import { useWrite } from './useWrite';
 
 export function useKeptBackups(): UseQueryResult<KeptBackup[]> {
   const { fileSystem } = useDevice();

@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useWrite } from './useWrite';
 import type { Landlord } from '../domain/landlord';
 import { useServices } from '../providers/servicesContext';
 import { getLandlord, saveLandlord } from '../storage/landlordRepository';
+
+import { useWrite } from './useWrite';
 
 export function useLandlord(): UseQueryResult<Landlord> {
   const { database } = useServices();

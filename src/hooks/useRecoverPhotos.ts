@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { RECOVERED_ATTACHMENT_KEY } from './usePickAttachment';
-import { useWrite } from './useWrite';
 import type { ImageFile } from '../device/images';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
@@ -11,6 +9,9 @@ import { addAttachment } from '../services/attachments';
 import { createPhotoAttachment } from '../services/pendingAttachments';
 import { addPhotos, type PhotoTarget } from '../services/photos';
 import { readPickerTarget } from '../storage/pickerTargetStore';
+
+import { RECOVERED_ATTACHMENT_KEY } from './usePickAttachment';
+import { useWrite } from './useWrite';
 
 /**
  * Returns a function that stores the result of a picker behind which Android killed the app, and

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { useSyncReminders } from './useReminderStatus';
 import { useToday } from '../providers/todayContext';
+
+import { useSyncReminders } from './useReminderStatus';
 
 /** Synchronizes the reminders at launch, on each new day and on each return to the foreground. */
 export function useReminderLifecycle(): void {

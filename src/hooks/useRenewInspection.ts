@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useWrite } from './useWrite';
 import { countItems } from '../domain/checklistItem';
 import type { InspectionEntry } from '../domain/portfolio';
 import { findPendingDraft } from '../domain/renewalChain';
 import { useServices } from '../providers/servicesContext';
 import { startRenewal } from '../services/startInspection';
 import { readChain } from '../storage/inspectionRepository';
+
+import { useWrite } from './useWrite';
 
 /**
  * Returns a function that opens the inspection's renewal: the draft already begun, or else a new

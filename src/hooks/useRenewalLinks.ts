@@ -1,9 +1,10 @@
-import { useWrite } from './useWrite';
 import { getToday } from '../domain/dates';
 import type { Portfolio } from '../domain/portfolio';
 import { useServices } from '../providers/servicesContext';
 import { insertIntoChain, removeFromChain } from '../services/renewalLinks';
 import { readPortfolio } from '../storage/readModels';
+
+import { useWrite } from './useWrite';
 
 interface RenewalLinks {
   /** For use after a write, when the portfolio that was rendered is out of date. */

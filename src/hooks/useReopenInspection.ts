@@ -1,7 +1,8 @@
-import { useWrite } from './useWrite';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 import { updateInspection } from '../storage/inspectionRepository';
+
+import { useWrite } from './useWrite';
 
 /** Returns a function that turns a complete inspection back into a draft. It does not navigate. */
 export function useReopenInspection(): (inspectionId: string) => Promise<void> {

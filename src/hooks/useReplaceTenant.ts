@@ -1,6 +1,7 @@
-import { useWrite } from './useWrite';
 import type { Tenant } from '../domain/unit';
 import { replaceTenant } from '../storage/unitRepository';
+
+import { useWrite } from './useWrite';
 
 export function useReplaceTenant(unitId: string): (tenant: Tenant) => Promise<void> {
   return useWrite(({ database }, tenant: Tenant) =>

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { type Action, useAction } from './useAction';
-import { useAnnouncement } from './useAnnouncement';
-import { useOpenFile } from './useOpenFile';
 import type { InspectionRecord } from '../domain/records';
 import { t } from '../i18n/translate';
 import { useServices } from '../providers/servicesContext';
 import { createReportFile } from '../services/report/createReportFile';
+
+import { type Action, useAction } from './useAction';
+import { useAnnouncement } from './useAnnouncement';
+import { useOpenFile } from './useOpenFile';
 
 interface ReportActions {
   viewReport: Action<[]>;

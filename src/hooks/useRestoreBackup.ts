@@ -1,15 +1,16 @@
 import { useNavigation, useNavigationState, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { type LongTask, useLongTask } from './useLongTask';
-import { useSyncReminders } from './useReminderStatus';
-import { useHasCompletedOnboarding } from './useSettings';
-import { useWrite } from './useWrite';
 import { t } from '../i18n/translate';
 import { useDialogs } from '../providers/dialogsContext';
 import { useDevice } from '../providers/servicesContext';
 import type { Backup } from '../services/backup/readBackup';
 import { restoreBackup } from '../services/backup/restoreBackup';
+
+import { type LongTask, useLongTask } from './useLongTask';
+import { useSyncReminders } from './useReminderStatus';
+import { useHasCompletedOnboarding } from './useSettings';
+import { useWrite } from './useWrite';
 
 interface Restore extends Pick<LongTask, 'progress' | 'cancel'> {
   restore: (backup: Backup) => Promise<void>;

@@ -1,6 +1,7 @@
-import { useWrite } from './useWrite';
 import type { PropertyFields } from '../domain/property';
 import { saveProperty } from '../storage/propertyRepository';
+
+import { useWrite } from './useWrite';
 
 interface PropertyChange {
   id: string;

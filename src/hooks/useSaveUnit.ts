@@ -1,5 +1,6 @@
-import { useWrite } from './useWrite';
 import { saveUnit, type UnitChange } from '../storage/unitRepository';
+
+import { useWrite } from './useWrite';
 
 export function useSaveUnit(): (change: UnitChange) => Promise<void> {
   return useWrite(({ database }, change: UnitChange) =>

@@ -1,10 +1,11 @@
 import { type QueryClient, useSuspenseQuery } from '@tanstack/react-query';
 
-import { useWrite } from './useWrite';
 import type { Device } from '../device/device';
 import type { Settings } from '../domain/settings';
 import { useDevice } from '../providers/servicesContext';
 import { type Preferences, readPreferences, updateSettings } from '../storage/settingsStore';
+
+import { useWrite } from './useWrite';
 
 const PREFERENCES_KEY = ['preferences'];
 

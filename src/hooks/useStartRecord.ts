@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { usePortfolio } from './usePortfolio';
 import type { Portfolio } from '../domain/portfolio';
 import { getTypeName } from '../i18n/names';
 import { t } from '../i18n/translate';
 import type { InspectionPreset } from '../navigation/routes';
 import { useDialogs } from '../providers/dialogsContext';
+
+import { usePortfolio } from './usePortfolio';
 
 function getSheetTitle(
   { propertyId = '', unitId, type }: InspectionPreset,

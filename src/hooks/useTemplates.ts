@@ -1,9 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { useWrite } from './useWrite';
 import type { ChecklistTemplate } from '../domain/template';
 import { useServices } from '../providers/servicesContext';
 import { deleteTemplate, listStoredTemplates, saveTemplate } from '../storage/templateRepository';
+
+import { useWrite } from './useWrite';
 
 /** Pass the data to `resolveTemplate`. */
 export function useStoredTemplates(): UseQueryResult<ChecklistTemplate[]> {

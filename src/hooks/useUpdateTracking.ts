@@ -1,6 +1,7 @@
-import { useWrite } from './useWrite';
 import type { Inspection } from '../domain/inspection';
 import { updateInspection } from '../storage/inspectionRepository';
+
+import { useWrite } from './useWrite';
 
 type TrackingChanges = Partial<Pick<Inspection, 'archivedAt' | 'remediatedDate'>>;
 

@@ -1,9 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useRefreshEditedRecord } from './useInspectionRecord';
-import { useSyncReminders } from './useReminderStatus';
 import { useServices } from '../providers/servicesContext';
 import type { Services } from '../services/services';
+
+import { useRefreshEditedRecord } from './useInspectionRecord';
+import { useSyncReminders } from './useReminderStatus';
 
 /**
  * Wraps a change to the records or settings. The returned function resolves once the queries show

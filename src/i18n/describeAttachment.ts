@@ -1,6 +1,7 @@
+import type { AttachmentMetadata } from '../domain/attachment';
+
 import { formatFileSize, joinParts } from './format';
 import { t } from './translate';
-import type { AttachmentMetadata } from '../domain/attachment';
 
 /** "PDF · 212 KB". */
 export function describeAttachment({ mimeType, byteCount }: AttachmentMetadata): string {

@@ -1,10 +1,11 @@
-import { describeInspection } from './describeInspection';
-import { formatDate } from './format';
-import { t } from './translate';
 import type { CoverageCell } from '../domain/coverage';
 import { addMonths, type CalendarDate, countDaysBetween } from '../domain/dates';
 import type { InspectionEntry } from '../domain/portfolio';
 import { getWorstStatus } from '../domain/status';
+
+import { describeInspection } from './describeInspection';
+import { formatDate } from './format';
+import { t } from './translate';
 
 /** The word or two that fit in a matrix cell: "Overdue", "21 days", "2 Sep" or "May 2030". */
 export function describeCellBriefly(inspection: InspectionEntry, today: CalendarDate): string {

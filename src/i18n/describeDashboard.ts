@@ -1,9 +1,10 @@
-import { summarizeUnits } from './describeTenantCopies';
-import { getTypeName } from './names';
-import { t } from './translate';
 import type { PropertyMissingRecords } from '../domain/coverage';
 import type { DashboardSummary } from '../domain/dashboard';
 import { STANDARD_TYPES } from '../domain/inspectionType';
+
+import { summarizeUnits } from './describeTenantCopies';
+import { getTypeName } from './names';
+import { t } from './translate';
 
 /** The Dashboard's title: the most urgent thing that is true. */
 export function getHeadline(summary: DashboardSummary): string {

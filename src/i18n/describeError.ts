@@ -1,5 +1,6 @@
-import { t } from './translate';
 import { AppError, isStorageFullError } from '../domain/errors';
+
+import { t } from './translate';
 
 interface ErrorDescription {
   title: string;

@@ -1,9 +1,10 @@
-import { formatDate } from './format';
-import { t } from './translate';
 import { countAnsweredItems, countItems } from '../domain/checklistItem';
 import { type CalendarDate, countDaysBetween } from '../domain/dates';
 import type { InspectionEntry } from '../domain/portfolio';
 import { getRepairDueDate } from '../domain/repair';
+
+import { formatDate } from './format';
+import { t } from './translate';
 
 function describeRelativeExpiry(daysToExpiry: number): string {
   if (daysToExpiry < 0) return t('labels.expiredDaysAgo', { count: -daysToExpiry });

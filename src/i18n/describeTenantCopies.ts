@@ -1,12 +1,13 @@
-import { formatDate, formatList, joinParts } from './format';
-import { getInspectionName, getTargetName } from './names';
-import { t } from './translate';
 import type { CalendarDate } from '../domain/dates';
 import type { Delivery } from '../domain/delivery';
 import type { InspectionEntry } from '../domain/portfolio';
 import type { Region } from '../domain/region';
 import type { CopyDeadline } from '../domain/tenantCopies';
 import type { Unit } from '../domain/unit';
+
+import { formatDate, formatList, joinParts } from './format';
+import { getInspectionName, getTargetName } from './names';
+import { t } from './translate';
 
 const MAX_NAMED_UNITS = 2;
 

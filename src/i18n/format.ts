@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 
-import { t } from './translate';
 import type { CalendarDate } from '../domain/dates';
 import type { Region } from '../domain/region';
+
+import { t } from './translate';
 
 // Every style has a month name, because 03/04 is a different day in each region.
 const DATE_FORMATS = {

@@ -1,10 +1,11 @@
-import { joinParts } from './format';
-import { t } from './translate';
 import type { Inspection } from '../domain/inspection';
 import type { InspectionType, StandardType } from '../domain/inspectionType';
 import type { Property } from '../domain/property';
 import type { Region } from '../domain/region';
 import type { Unit } from '../domain/unit';
+
+import { joinParts } from './format';
+import { t } from './translate';
 
 export function getTypeName(type: InspectionType, region: Region): string {
   return type === 'eicr' ? t('labels.type.eicr', { context: region }) : t(`labels.type.${type}`);

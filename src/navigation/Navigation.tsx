@@ -1,13 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { PhotoRecovery } from './PhotoRecovery';
-import { ReminderTapListener } from './ReminderTapListener';
-import { RootNavigator } from './RootNavigator';
 import { useReminderLifecycle } from '../hooks/useReminderLifecycle';
 import { DialogProvider } from '../providers/DialogProvider';
 import { createNavigationTheme } from '../theme/libraryThemes';
 import { useTheme } from '../theme/theme';
+
+import { PhotoRecovery } from './PhotoRecovery';
+import { ReminderTapListener } from './ReminderTapListener';
+import { RootNavigator } from './RootNavigator';
 
 export function Navigation(): ReactElement {
   const theme = useTheme();

@@ -5,7 +5,6 @@ import {
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TabParams } from './routes';
 import { Icon, type IconName } from '../components/common/Icon';
 import { t } from '../i18n/translate';
 import { DashboardScreen } from '../screens/dashboard/DashboardScreen';
@@ -14,6 +13,8 @@ import { PropertyListScreen } from '../screens/properties/PropertyListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
+
+import type { TabParams } from './routes';
 
 const TAB_BAR_HEIGHT = 56;
 

@@ -9,6 +9,10 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { Sheet } from '../components/common/Sheet';
+import { Snackbar } from '../components/common/Snackbar';
+import type { System } from '../device/system';
+
 import { createDialogs } from './createDialogs';
 import {
   type Dialogs,
@@ -18,9 +22,6 @@ import {
 } from './dialogsContext';
 import { ReportFooterHeightContext } from './footerContext';
 import { useDevice } from './servicesContext';
-import { Sheet } from '../components/common/Sheet';
-import { Snackbar } from '../components/common/Snackbar';
-import type { System } from '../device/system';
 
 interface SheetState {
   id: string;

@@ -3,13 +3,14 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import { createQueryClient } from './queryClient';
-import { ServicesContext } from './servicesContext';
 import type { Device } from '../device/device';
 import { preloadPreferences } from '../hooks/useSettings';
 import { launchServices } from '../services/launch';
 import type { Services } from '../services/services';
 import { FONT_SOURCES } from '../theme/typography';
+
+import { createQueryClient } from './queryClient';
+import { ServicesContext } from './servicesContext';
 
 // Lets the first screen read and render before the cleanup uses the database.
 const CLEANUP_DELAY_MS = 2000;

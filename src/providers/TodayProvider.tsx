@@ -1,8 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { TodayContext } from './todayContext';
 import { addDays, getToday, toLocalTime } from '../domain/dates';
+
+import { TodayContext } from './todayContext';
 
 export function TodayProvider({ children }: PropsWithChildren): ReactElement {
   const [today, setToday] = useState(getToday);

@@ -1,10 +1,11 @@
-import type { ConfirmOptions, Dialogs } from './dialogsContext';
 import { ChoiceList } from '../components/common/ChoiceList';
 import { Confirmation } from '../components/common/Confirmation';
 import type { System } from '../device/system';
 import { AppError } from '../domain/errors';
 import { describeError } from '../i18n/describeError';
 import { t } from '../i18n/translate';
+
+import type { ConfirmOptions, Dialogs } from './dialogsContext';
 
 /** Builds the standard dialogs from the primitives. */
 export function createDialogs(

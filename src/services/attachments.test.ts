@@ -1,11 +1,12 @@
-import { addAttachment, exportAttachment, writeWithAttachments } from './attachments';
-import { pickDocumentAttachment, takePhotoAttachment } from './pendingAttachments';
 import { buildAttachment, buildSignature } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
 import { buildMediaRecords, listCacheFileUris, listStoredFileUris } from '../../test/mediaRecords';
 import { PDF_BYTES, selectDocument, selectImages } from '../../test/pickedFiles';
 import { readAllRecords } from '../storage/allRecords';
+
+import { addAttachment, exportAttachment, writeWithAttachments } from './attachments';
+import { pickDocumentAttachment, takePhotoAttachment } from './pendingAttachments';
 
 const inspectionId = 'inspection-1';
 

@@ -1,7 +1,3 @@
-import { deleteCacheFiles } from './cacheFiles';
-import { deleteWithFiles, type IncomingFile, writeWithFiles } from './recordFiles';
-import type { Services } from './services';
-import { reserveExportFile, verifyFileSize } from './temporaryFiles';
 import type { Device } from '../device/device';
 import type { SharedFile } from '../device/documents';
 import {
@@ -21,6 +17,11 @@ import {
 import type { Db } from '../storage/database';
 import { getInspection, updateInspection } from '../storage/inspectionRepository';
 import { getStoredFileUri } from '../storage/storedFiles';
+
+import { deleteCacheFiles } from './cacheFiles';
+import { deleteWithFiles, type IncomingFile, writeWithFiles } from './recordFiles';
+import type { Services } from './services';
+import { reserveExportFile, verifyFileSize } from './temporaryFiles';
 
 /**
  * Runs `writeInspection` and stores the attachments in one transaction. After a failure nothing is

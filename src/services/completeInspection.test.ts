@@ -1,8 +1,9 @@
-import { completeInspection } from './completeInspection';
 import { buildInspection, buildProperty } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
 import { readPortfolio } from '../storage/readModels';
+
+import { completeInspection } from './completeInspection';
 
 test('a renewal that was archived as a draft is current once it is complete', async () => {
   const renewal = buildInspection({

@@ -1,5 +1,6 @@
-import type { Services } from './services';
 import { updateInspection } from '../storage/inspectionRepository';
+
+import type { Services } from './services';
 
 /** Also tracks an archived draft again, or completing a renewal would leave no current record. */
 export function completeInspection({ database }: Services, inspectionId: string): Promise<void> {

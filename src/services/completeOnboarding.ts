@@ -1,6 +1,7 @@
-import type { Services } from './services';
 import type { Region } from '../domain/region';
 import { markOnboardingComplete, updateSettings } from '../storage/settingsStore';
+
+import type { Services } from './services';
 
 interface OnboardingAnswers {
   region: Region;

@@ -1,11 +1,12 @@
-import { deleteWithFiles } from './recordFiles';
-import { removeFromChain } from './renewalLinks';
-import type { Services } from './services';
 import type { Db } from '../storage/database';
 import { deleteInspectionRow } from '../storage/inspectionRepository';
 import { deletePropertyRow } from '../storage/propertyRepository';
 import { listStoredFiles, type RecordScope } from '../storage/storedFiles';
 import { deleteUnitRow } from '../storage/unitRepository';
+
+import { deleteWithFiles } from './recordFiles';
+import { removeFromChain } from './renewalLinks';
+import type { Services } from './services';
 
 async function deleteInspectionFromChain(db: Db, id: string): Promise<void> {
   await removeFromChain(db, id);

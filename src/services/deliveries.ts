@@ -1,8 +1,9 @@
-import type { Services } from './services';
 import { createTimestamp } from '../domain/dates';
 import type { Delivery } from '../domain/delivery';
 import { getTenantEmails, type Unit } from '../domain/unit';
 import { deleteDeliveryRow, insertDeliveries } from '../storage/deliveryRepository';
+
+import type { Services } from './services';
 
 interface DeliveryBatch extends Pick<Delivery, 'deliveredDate' | 'method'> {
   inspectionIds: readonly string[];

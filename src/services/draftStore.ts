@@ -1,5 +1,3 @@
-import { deleteChecklistItem, writeDraftChanges } from './draftWrites';
-import type { Services } from './services';
 import { removeItem, updateItem } from '../domain/checklistEdits';
 import type { ChecklistItem } from '../domain/checklistItem';
 import type { Timestamp } from '../domain/dates';
@@ -15,6 +13,9 @@ import { AppError } from '../domain/errors';
 import type { InspectionDetails } from '../domain/inspection';
 import type { InspectionRecord } from '../domain/records';
 import { TaskQueue } from '../domain/taskQueue';
+
+import { deleteChecklistItem, writeDraftChanges } from './draftWrites';
+import type { Services } from './services';
 
 const TYPING_DEBOUNCE_MS = 700;
 

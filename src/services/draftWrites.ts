@@ -1,5 +1,3 @@
-import { deleteWithFiles } from './recordFiles';
-import type { Services } from './services';
 import { type DraftChanges, isSignedContentChanged } from '../domain/draftContent';
 import type { InspectionDetails } from '../domain/inspection';
 import {
@@ -8,6 +6,9 @@ import {
   updateChecklistItems,
 } from '../storage/checklistItemRepository';
 import { markContentEdited, updateInspection } from '../storage/inspectionRepository';
+
+import { deleteWithFiles } from './recordFiles';
+import type { Services } from './services';
 
 export function writeDraftChanges(
   { database }: Services,

@@ -1,10 +1,3 @@
-import { addAttachment } from './attachments';
-import { readBackup } from './backup/readBackup';
-import { restoreBackup } from './backup/restoreBackup';
-import { deleteRecord } from './deleteRecord';
-import { launchServices } from './launch';
-import { addPhotos } from './photos';
-import { openServices } from './services';
 import { buildInspection, buildPhoto } from '../../dev/builders';
 import {
   createControl,
@@ -17,6 +10,14 @@ import {
 import { buildBackupRecords } from '../../test/backupRecords';
 import { FaultInjector, FAULTS } from '../../test/faultInjection';
 import { isStorageFullError } from '../domain/errors';
+
+import { addAttachment } from './attachments';
+import { readBackup } from './backup/readBackup';
+import { restoreBackup } from './backup/restoreBackup';
+import { deleteRecord } from './deleteRecord';
+import { launchServices } from './launch';
+import { addPhotos } from './photos';
+import { openServices } from './services';
 
 const PICKED_BYTES = new TextEncoder().encode('picked content');
 

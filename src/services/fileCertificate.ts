@@ -1,8 +1,9 @@
+import { type CertificateFormValues, createCertificate } from '../domain/certificate';
+import { insertInspection } from '../storage/inspectionRepository';
+
 import { writeWithAttachments } from './attachments';
 import { insertIntoChain } from './renewalLinks';
 import type { Services } from './services';
-import { type CertificateFormValues, createCertificate } from '../domain/certificate';
-import { insertInspection } from '../storage/inspectionRepository';
 
 interface CertificateFiling {
   values: CertificateFormValues;

@@ -1,7 +1,8 @@
+import type { Device } from '../device/device';
+
 import { deleteOrphanFiles } from './recordFiles';
 import { openServices, type Services } from './services';
 import { deleteTemporaryFiles } from './temporaryFiles';
-import type { Device } from '../device/device';
 
 /**
  * Opens the database, then starts the cleanup that an interrupted run may have left to do.

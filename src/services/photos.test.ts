@@ -1,10 +1,11 @@
-import { addPhotos, deletePhoto } from './photos';
 import { buildPhoto, buildSignature } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
 import { buildMediaRecords, listCacheFileUris, listStoredFileUris } from '../../test/mediaRecords';
 import { createCameraImage, UNREADABLE_IMAGE_BYTES } from '../../test/pickedFiles';
 import { readAllRecords } from '../storage/allRecords';
+
+import { addPhotos, deletePhoto } from './photos';
 
 const TARGET = { inspectionId: 'inspection-1', itemId: 'item-1' };
 

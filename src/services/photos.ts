@@ -1,6 +1,3 @@
-import { deleteCacheFiles } from './cacheFiles';
-import { deleteWithFiles, type IncomingFile, writeWithFiles } from './recordFiles';
-import type { Services } from './services';
 import type { Device } from '../device/device';
 import type { ImageFile } from '../device/images';
 import { createTimestamp } from '../domain/dates';
@@ -9,6 +6,10 @@ import { assertPhotoLimit, MAX_PHOTO_WIDTH, type Photo } from '../domain/photo';
 import { markContentEdited } from '../storage/inspectionRepository';
 import { countItemPhotos, deletePhotoRow, insertPhotos } from '../storage/photoRepository';
 import { writePickerTarget } from '../storage/pickerTargetStore';
+
+import { deleteCacheFiles } from './cacheFiles';
+import { deleteWithFiles, type IncomingFile, writeWithFiles } from './recordFiles';
+import type { Services } from './services';
 
 export interface PhotoTarget {
   inspectionId: string;

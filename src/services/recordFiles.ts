@@ -1,7 +1,5 @@
 // Keeps stored files in step with their rows. A file is written before its row and deleted after
 // it, so an interruption can leave only an orphan file, which the next launch deletes.
-import type { Services } from './services';
-import { verifyFileSize } from './temporaryFiles';
 import type { Device } from '../device/device';
 import type { Db } from '../storage/database';
 import {
@@ -12,6 +10,9 @@ import {
   STORED_FILE_DIRECTORIES,
   type StoredFile,
 } from '../storage/storedFiles';
+
+import type { Services } from './services';
+import { verifyFileSize } from './temporaryFiles';
 
 export interface IncomingFile extends StoredFile {
   /** Copied, not moved, so that a failed save can be retried. */

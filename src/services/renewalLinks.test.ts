@@ -1,8 +1,5 @@
 import fc from 'fast-check';
 
-import { deleteRecord } from './deleteRecord';
-import { insertIntoChain, removeFromChain } from './renewalLinks';
-import { startRenewal } from './startInspection';
 import { buildInspection, buildProperty } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
@@ -10,6 +7,10 @@ import { indexById } from '../domain/collections';
 import { readAllRecords } from '../storage/allRecords';
 import { readChain } from '../storage/inspectionRepository';
 import { readPortfolio } from '../storage/readModels';
+
+import { deleteRecord } from './deleteRecord';
+import { insertIntoChain, removeFromChain } from './renewalLinks';
+import { startRenewal } from './startInspection';
 
 const CHAIN = [
   buildInspection({ id: '2022', inspectionDate: '2022-06-01' }),

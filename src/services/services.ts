@@ -1,6 +1,7 @@
 import type { Device } from '../device/device';
 import { TaskQueue } from '../domain/taskQueue';
 import { type Database, openDatabase } from '../storage/database';
+
 import { ReminderSynchronizer } from './reminders/reminderSynchronizer';
 
 /** The state that service functions share. They take it as their first argument. */

@@ -1,7 +1,8 @@
-import type { Services } from './services';
 import { createTimestamp } from '../domain/dates';
 import type { Drawing } from '../domain/signature';
 import { getInspection, updateInspection } from '../storage/inspectionRepository';
+
+import type { Services } from './services';
 
 /** Signs a draft or a complete inspection, or removes the signature when `drawing` is null. */
 export function setSignature(

@@ -1,4 +1,3 @@
-import { startInspection, startRenewal } from './startInspection';
 import {
   buildChecklistItem,
   buildInspection,
@@ -11,6 +10,8 @@ import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
 import { readAllRecords } from '../storage/allRecords';
 import { findInspectionRecord } from '../storage/readModels';
+
+import { startInspection, startRenewal } from './startInspection';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-09T12:00') }));
 

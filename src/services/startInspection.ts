@@ -1,4 +1,3 @@
-import type { Services } from './services';
 import type { System } from '../device/system';
 import { getToday } from '../domain/dates';
 import { AppError } from '../domain/errors';
@@ -11,6 +10,8 @@ import type { Db } from '../storage/database';
 import { getInspection, insertInspection, readChain } from '../storage/inspectionRepository';
 import { listProperties } from '../storage/propertyRepository';
 import { listStoredTemplates } from '../storage/templateRepository';
+
+import type { Services } from './services';
 
 async function readTemplateItems(db: Db, { propertyId, type }: Inspection): Promise<string[]> {
   if (type === 'custom') return [];

@@ -1,6 +1,9 @@
 import { count, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import type { RecordCounts } from '../domain/backup/backupSummary';
+import type { Records } from '../domain/records';
+
 import type { Db } from './database';
 import { insertRows } from './insertRows';
 import { getLandlord, saveLandlord } from './landlordRepository';
@@ -14,8 +17,6 @@ import {
   templates,
   units,
 } from './schema';
-import type { RecordCounts } from '../domain/backup/backupSummary';
-import type { Records } from '../domain/records';
 
 export async function readAllRecords(db: Db): Promise<Records> {
   return {

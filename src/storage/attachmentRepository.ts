@@ -1,9 +1,10 @@
 import { eq, sql } from 'drizzle-orm';
 
+import type { Attachment } from '../domain/attachment';
+
 import type { Db } from './database';
 import { insertRows } from './insertRows';
 import { attachments } from './schema';
-import type { Attachment } from '../domain/attachment';
 
 export async function listAttachments(db: Db, inspectionId: string): Promise<Attachment[]> {
   return db

@@ -1,10 +1,11 @@
 import { eq } from 'drizzle-orm';
 
+import type { ChecklistItem } from '../domain/checklistItem';
+
 import type { Db } from './database';
 import { insertRows } from './insertRows';
 import { checklistItems, photos } from './schema';
 import type { StoredFile } from './storedFiles';
-import type { ChecklistItem } from '../domain/checklistItem';
 
 export async function listChecklistItems(db: Db, inspectionId: string): Promise<ChecklistItem[]> {
   return db

@@ -1,12 +1,13 @@
-import { openDatabase } from './database';
-import { listProperties, saveProperty } from './propertyRepository';
-import { readPortfolio } from './readModels';
 import { buildChecklistItem, buildInspection, buildProperty } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { createGeneratedPortfolio } from '../../dev/sample/generatedPortfolio';
 import { seedDevice } from '../../dev/seedDevice';
 import { isStorageFullError } from '../domain/errors';
 import { SCHEMA_VERSION } from '../domain/settings';
+
+import { openDatabase } from './database';
+import { listProperties, saveProperty } from './propertyRepository';
+import { readPortfolio } from './readModels';
 
 test('migrates a new database to the schema version that backups state', async () => {
   const { sqlConnection } = new FakeDevice();

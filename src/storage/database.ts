@@ -1,9 +1,10 @@
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
-import { migrateDatabase } from './migrate';
-import { runInTransaction } from './transaction';
 import type { SqlConnection, SqlValue } from '../device/sqlConnection';
 import { TaskQueue } from '../domain/taskQueue';
+
+import { migrateDatabase } from './migrate';
+import { runInTransaction } from './transaction';
 
 /** The query builder that repositories take. Valid only inside `read` or `write`. */
 export type Db = SqliteRemoteDatabase;

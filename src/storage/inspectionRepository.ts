@@ -10,9 +10,6 @@ import {
   type SQL,
 } from 'drizzle-orm';
 
-import type { Db } from './database';
-import { selectAsJson } from './jsonRow';
-import { checklistItems, inspections } from './schema';
 import type { ItemResult } from '../domain/checklistItem';
 import { createTimestamp } from '../domain/dates';
 import { AppError } from '../domain/errors';
@@ -24,6 +21,10 @@ import {
   findChain,
   listChangedLinks,
 } from '../domain/renewalChain';
+
+import type { Db } from './database';
+import { selectAsJson } from './jsonRow';
+import { checklistItems, inspections } from './schema';
 
 const { signature, editedAfterSigningAt, notes, reminderIds, ...summaryColumns } =
   getTableColumns(inspections);

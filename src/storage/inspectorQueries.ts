@@ -1,9 +1,10 @@
 import { desc, eq, max, ne } from 'drizzle-orm';
 
-import type { Db } from './database';
-import { inspections } from './schema';
 import type { InspectionType } from '../domain/inspectionType';
 import type { Inspector } from '../domain/inspector';
+
+import type { Db } from './database';
+import { inspections } from './schema';
 
 /** Lists the inspectors of `type` first, and then the most recent first. */
 export async function listInspectors(

@@ -1,6 +1,7 @@
+import { EMPTY_LANDLORD, type Landlord } from '../domain/landlord';
+
 import type { Db } from './database';
 import { landlords } from './schema';
-import { EMPTY_LANDLORD, type Landlord } from '../domain/landlord';
 
 export async function getLandlord(db: Db): Promise<Landlord> {
   const [landlord] = await db.select().from(landlords);

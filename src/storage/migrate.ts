@@ -1,5 +1,6 @@
 import type { SqlConnection } from '../device/sqlConnection';
 import { AppError } from '../domain/errors';
+
 import migrations from './migrations/statements.json';
 import { runInTransaction } from './transaction';
 

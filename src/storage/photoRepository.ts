@@ -1,9 +1,10 @@
 import { count, eq, getTableColumns, sql } from 'drizzle-orm';
 
+import type { Photo } from '../domain/photo';
+
 import type { Db } from './database';
 import { insertRows } from './insertRows';
 import { checklistItems, photos } from './schema';
-import type { Photo } from '../domain/photo';
 
 export async function listPhotos(db: Db, inspectionId: string): Promise<Photo[]> {
   return db

@@ -1,9 +1,10 @@
 import { eq } from 'drizzle-orm';
 
-import type { Db } from './database';
-import { properties } from './schema';
 import { createTimestamp } from '../domain/dates';
 import type { Property, PropertyFields } from '../domain/property';
+
+import type { Db } from './database';
+import { properties } from './schema';
 
 export async function listProperties(db: Db): Promise<Property[]> {
   return db.select().from(properties);

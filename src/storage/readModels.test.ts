@@ -1,8 +1,9 @@
-import { updateInspection } from './inspectionRepository';
-import { readPortfolio } from './readModels';
 import { buildInspection, buildProperty } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
+
+import { updateInspection } from './inspectionRepository';
+import { readPortfolio } from './readModels';
 
 async function setUp(fields = {}) {
   const { database } = await seedDevice(new FakeDevice(), {

@@ -1,6 +1,10 @@
 // Reads that span several tables. Each takes a fixed number of statements.
 import { eq, sql } from 'drizzle-orm';
 
+import type { CalendarDate } from '../domain/dates';
+import { createPortfolio, type Portfolio } from '../domain/portfolio';
+import type { InspectionRecord } from '../domain/records';
+
 import { listAttachments } from './attachmentRepository';
 import { listChecklistItems } from './checklistItemRepository';
 import type { Db } from './database';
@@ -10,9 +14,6 @@ import { listPhotos } from './photoRepository';
 import { listProperties } from './propertyRepository';
 import { inspections, properties, units } from './schema';
 import { listUnits } from './unitRepository';
-import type { CalendarDate } from '../domain/dates';
-import { createPortfolio, type Portfolio } from '../domain/portfolio';
-import type { InspectionRecord } from '../domain/records';
 
 const lastReads = new WeakMap<Db, { changeCount: number; portfolio: Portfolio }>();
 

@@ -1,9 +1,10 @@
-import { listChecklistItems } from './checklistItemRepository';
-import type { Db } from './database';
-import { findInspection, getInspection, readChain } from './inspectionRepository';
 import type { ChecklistItem } from '../domain/checklistItem';
 import type { CalendarDate } from '../domain/dates';
 import type { Inspection } from '../domain/inspection';
+
+import { listChecklistItems } from './checklistItemRepository';
+import type { Db } from './database';
+import { findInspection, getInspection, readChain } from './inspectionRepository';
 
 /** The records just before and after an inspection in its renewal chain. */
 export interface RenewalNeighbors {

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 
+import { type FileSystem, joinUri } from '../device/fileSystem';
+
 import type { Db } from './database';
 import { attachments, checklistItems, inspections, photos } from './schema';
-import { type FileSystem, joinUri } from '../device/fileSystem';
 
 export const STORED_FILE_DIRECTORIES = ['photos', 'attachments'] as const;
 export type StoredFileDirectory = (typeof STORED_FILE_DIRECTORIES)[number];

@@ -1,7 +1,8 @@
-import { saveUnit } from './unitRepository';
 import { buildProperty, buildUnit } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
+
+import { saveUnit } from './unitRepository';
 
 test('rejects a label that differs from another unit’s only in case', async () => {
   const { database } = await seedDevice(new FakeDevice(), {

@@ -1,9 +1,10 @@
 import { and, eq, ne } from 'drizzle-orm';
 
-import type { Db } from './database';
-import { units } from './schema';
 import { createTimestamp } from '../domain/dates';
 import { hasUnitWithLabel, type Tenant, type Unit, type UnitFields } from '../domain/unit';
+
+import type { Db } from './database';
+import { units } from './schema';
 
 export async function listUnits(db: Db): Promise<Unit[]> {
   return db.select().from(units);

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { AddAttachmentRow } from './AddAttachmentRow';
-import { AttachmentRow } from './AttachmentRow';
 import type { InspectionRecord } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { usePickAttachment } from '../../hooks/usePickAttachment';
@@ -10,6 +8,9 @@ import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 import { addAttachment } from '../../services/attachments';
 import { RowCard } from '../common/Card';
+
+import { AddAttachmentRow } from './AddAttachmentRow';
+import { AttachmentRow } from './AttachmentRow';
 
 /** The files of a draft or a complete inspection, and the row that adds one. */
 export function AttachmentsCard({ record }: { record: InspectionRecord }): ReactElement {

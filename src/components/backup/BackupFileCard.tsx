@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { BACKUP_ICONS } from './backupIcons';
 import type { BackupIdentity } from '../../domain/backup/backupFileName';
 import { useSettings } from '../../hooks/useSettings';
 import { formatDate, formatFileSize, joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { Card } from '../common/Card';
 import { RowContent } from '../common/Row';
+
+import { BACKUP_ICONS } from './backupIcons';
 
 interface BackupFileCardProps {
   backup: BackupIdentity;

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { BACKUP_ICONS } from './backupIcons';
-import { CountTable } from './CountTable';
 import type { BackupKind } from '../../domain/backup/backupFileName';
 import { useKeptBackups } from '../../hooks/useKeptBackups';
 import { useRecordCounts } from '../../hooks/useRecordCounts';
@@ -11,6 +9,9 @@ import { t } from '../../i18n/translate';
 import { Card } from '../common/Card';
 import { RowContent } from '../common/Row';
 import { Text } from '../common/Text';
+
+import { BACKUP_ICONS } from './backupIcons';
+import { CountTable } from './CountTable';
 
 interface BackupIntroProps {
   kind: BackupKind;

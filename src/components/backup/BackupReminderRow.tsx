@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
-import { BACKUP_ICONS } from './backupIcons';
 import { isBackupDue } from '../../domain/backup/backupReminder';
 import type { Portfolio } from '../../domain/portfolio';
 import { useSettings } from '../../hooks/useSettings';
@@ -9,6 +8,8 @@ import { formatDate } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
+
+import { BACKUP_ICONS } from './backupIcons';
 
 /** A card of one row for the Dashboard, or nothing while no backup is due. */
 export function BackupReminderRow({ portfolio }: { portfolio: Portfolio }): ReactElement | null {

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BACKUP_ICONS } from './backupIcons';
 import { useSettings } from '../../hooks/useSettings';
 import { formatDate } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
+
+import { BACKUP_ICONS } from './backupIcons';
 
 /** The backup and restore card in Settings. */
 export function BackupRows(): ReactElement {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BACKUP_ICONS } from './backupIcons';
 import { useAction } from '../../hooks/useAction';
 import { useConfirmBackupSaved } from '../../hooks/useConfirmBackupSaved';
 import { useDeleteKeptBackup } from '../../hooks/useKeptBackups';
@@ -14,6 +13,8 @@ import { useDevice } from '../../providers/servicesContext';
 import type { KeptBackup } from '../../services/backup/keptBackups';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Row';
+
+import { BACKUP_ICONS } from './backupIcons';
 
 type BackupAction = 'restore' | FileDestination | 'delete';
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { KeptBackupRow } from './KeptBackupRow';
 import { useKeptBackups } from '../../hooks/useKeptBackups';
 import { t } from '../../i18n/translate';
 import { Banner } from '../common/Banner';
 import { RowCard } from '../common/Card';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+
+import { KeptBackupRow } from './KeptBackupRow';
 
 /** A Settings section for the backups that the system's file picker cannot see. */
 export function KeptBackups(): ReactElement | null {

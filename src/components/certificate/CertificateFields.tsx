@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Controller, type UseFormReturn } from 'react-hook-form';
 import { type LayoutChangeEvent, View } from 'react-native';
 
-import { PendingAttachmentsCard } from './PendingAttachmentsCard';
 import type { CertificateFormValues } from '../../domain/certificate';
 import type { ExpiryBasis } from '../../domain/expirySuggestions';
 import { t } from '../../i18n/translate';
@@ -11,6 +10,8 @@ import { FormTextField } from '../common/FormTextField';
 import { DateFields } from '../editor/DateFields';
 import { InspectorFields } from '../editor/InspectorFields';
 import { OverallResultField } from '../editor/OverallResultField';
+
+import { PendingAttachmentsCard } from './PendingAttachmentsCard';
 
 interface CertificateFieldsProps {
   form: UseFormReturn<CertificateFormValues>;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface BannerProps {
   tone: Tone;

@@ -1,9 +1,10 @@
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { Touchable } from './Touchable';
 import { CARD_SHADOW, radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+
+import { Touchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;

@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { spacing } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/theme';
+
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { spacing } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/theme';
 
 interface ChipProps {
   label: string;

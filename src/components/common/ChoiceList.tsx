@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RadioRow, Row } from './Row';
 import type { ChooseOptions } from '../../providers/dialogsContext';
+
+import { RadioRow, Row } from './Row';
 
 interface ChoiceListProps<Value> extends Omit<ChooseOptions<Value>, 'title'> {
   onChoose: (value: Value) => void;

@@ -1,12 +1,6 @@
 import { type ComponentType, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from './Button';
-import { Field, type FieldProps } from './Field';
-import { Icon } from './Icon';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import type { CalendarProps } from '../../device/datePicker';
 import type { CalendarDate } from '../../domain/dates';
 import type { Region } from '../../domain/region';
@@ -18,6 +12,13 @@ import { useDevice } from '../../providers/servicesContext';
 import { useToday } from '../../providers/todayContext';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/theme';
+
+import { Button } from './Button';
+import { Field, type FieldProps } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface CalendarFormProps {
   Calendar: ComponentType<CalendarProps>;

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import type { Tone } from '../../theme/colors';
-import { spacing } from '../../theme/metrics';
 
 interface EmptyStateProps {
   icon: IconName;

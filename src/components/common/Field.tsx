@@ -1,11 +1,12 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { spacing } from '../../theme/metrics';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 export interface FieldProps {
   label: string;

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
 
 import { radius, spacing } from '../../theme/metrics';
+
 import { Icon } from './Icon';
 
 /** The bottom padding that lets a list's last row scroll clear of the button. */

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme/metrics';
+
 import { CardSegment } from './Card';
 import { List } from './List';
 import { Text } from './Text';
-import { spacing } from '../../theme/metrics';
 
 interface ListGroup<Item> {
   /** Unique within the list. */

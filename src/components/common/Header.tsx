@@ -3,13 +3,14 @@ import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { IconName } from './Icon';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { t } from '../../i18n/translate';
 import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 /** The blue area that reaches under the status bar. */
 export function HeaderSurface({

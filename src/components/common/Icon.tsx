@@ -4,8 +4,9 @@ import {
 } from '@react-native-vector-icons/material-design-icons';
 import { memo, type ReactElement } from 'react';
 
-import { type ContentColor, getContentColor } from './Text';
 import { useTheme } from '../../theme/theme';
+
+import { type ContentColor, getContentColor } from './Text';
 
 export type IconName = MaterialDesignIconsIconName;
 

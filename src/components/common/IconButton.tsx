@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { radius } from '../../theme/metrics';
+
 import { Icon, type IconName } from './Icon';
 import type { ContentColor } from './Text';
 import { Touchable } from './Touchable';
-import { radius } from '../../theme/metrics';
 
 interface IconButtonProps {
   icon: IconName;

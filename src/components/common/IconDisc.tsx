@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import type { Tone } from '../../theme/colors';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+
+import { Icon, type IconName } from './Icon';
 
 interface IconDiscProps {
   icon: IconName;

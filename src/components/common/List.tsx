@@ -2,8 +2,9 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, startTransition, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { readableColumn, spacing } from '../../theme/metrics';
+
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 
 // FlashList's default on phones.
 const DRAW_DISTANCE = 250;

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
 
 interface PillProps {
   label: string;

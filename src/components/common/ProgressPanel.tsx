@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 
-import { Button } from './Button';
-import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n/translate';
 import { radius } from '../../theme/metrics';
+
+import { Button } from './Button';
+import { Text } from './Text';
 
 interface ProgressPanelProps {
   title: string;

@@ -2,12 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
+import { describeError } from '../../i18n/describeError';
+import { t } from '../../i18n/translate';
+
 import { EmptyState } from './EmptyState';
 import { StackHeader } from './Header';
 import { Screen, ScrollContent } from './Screen';
 import { Skeleton } from './Skeleton';
-import { describeError } from '../../i18n/describeError';
-import { t } from '../../i18n/translate';
 
 interface LoadErrorProps {
   error: unknown;

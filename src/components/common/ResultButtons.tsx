@@ -1,14 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useDevice } from '../../providers/servicesContext';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles, useTheme } from '../../theme/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface ResultOption<Value> {
   value: Value;

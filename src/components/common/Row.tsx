@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
-import type { Tone } from '../../theme/colors';
-import { spacing } from '../../theme/metrics';
 
 // About two lines of the width that a badge leaves.
 const MAX_LENGTH_BESIDE_BADGE = 48;

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../theme/metrics';
+
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Text } from './Text';
-import { spacing } from '../../theme/metrics';
 
 interface SectionProps {
   title: string;

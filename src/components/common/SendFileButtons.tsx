@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Button } from './Button';
 import type { SharedFile } from '../../device/documents';
 import { useAction } from '../../hooks/useAction';
 import { type FileDestination, useSendFile } from '../../hooks/useSendFile';
 import { t } from '../../i18n/translate';
 import { useDevice } from '../../providers/servicesContext';
+
+import { Button } from './Button';
 
 interface SendFileButtonsProps {
   file: SharedFile;

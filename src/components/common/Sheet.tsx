@@ -13,13 +13,14 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from './IconButton';
-import { Text } from './Text';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { t } from '../../i18n/translate';
 import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: 220 };
 const UNMOUNT_DELAY_MS = 2 * ANIMATION_CONFIG.duration;

@@ -2,10 +2,11 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { Card } from './Card';
 import { t } from '../../i18n/translate';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+
+import { Card } from './Card';
 
 // A shorter wait passes unnoticed, and a skeleton would only flicker.
 const SKELETON_DELAY_MS = 200;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Card } from './Card';
-import { ProgressPanel } from './ProgressPanel';
 import { t } from '../../i18n/translate';
 import type { TaskProgress } from '../../services/longTask';
+
+import { Card } from './Card';
+import { ProgressPanel } from './ProgressPanel';
 
 interface TaskProgressCardProps {
   progress: TaskProgress;

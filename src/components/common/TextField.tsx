@@ -3,10 +3,11 @@ import type { ReactElement, Ref } from 'react';
 import type { TextInput as NativeTextInput, TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
-import { Field, type FieldProps } from './Field';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { typography } from '../../theme/typography';
+
+import { Field, type FieldProps } from './Field';
 
 type InputProps = Pick<
   TextInputProps,

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { CappedSection } from './CappedSection';
-import { DraftRow } from './DraftRow';
-import { MissingRecordsRow } from './MissingRecordsRow';
 import type { DashboardSummary } from '../../domain/dashboard';
 import { useOpenInspectionList } from '../../hooks/useOpenInspectionList';
 import { t } from '../../i18n/translate';
 import { DueCopyRow } from '../deliveries/DueCopyRow';
 import { InspectionRow } from '../inspections/InspectionRow';
+
+import { CappedSection } from './CappedSection';
+import { DraftRow } from './DraftRow';
+import { MissingRecordsRow } from './MissingRecordsRow';
 
 const MAX_ATTENTION_ROW_COUNT = 5;
 const MAX_ROW_COUNT = 3;

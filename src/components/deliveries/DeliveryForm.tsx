@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
-import { METHOD_ICONS } from './appearance';
 import { DELIVERY_METHODS, type DeliveryFields } from '../../domain/delivery';
 import type { Region } from '../../domain/region';
 import type { Unit } from '../../domain/unit';
@@ -12,6 +11,8 @@ import { DateField } from '../common/DateField';
 import { FieldError } from '../common/Field';
 import { RadioRow, SwitchRow } from '../common/Row';
 import { Section } from '../common/Section';
+
+import { METHOD_ICONS } from './appearance';
 
 interface DeliveryFormProps {
   control: Control<DeliveryFields>;

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { METHOD_ICONS } from './appearance';
 import type { Delivery } from '../../domain/delivery';
 import type { Portfolio } from '../../domain/portfolio';
 import type { Region } from '../../domain/region';
@@ -17,6 +16,8 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+
+import { METHOD_ICONS } from './appearance';
 
 interface DeliveryRowProps {
   delivery: Delivery;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactElement } from 'react';
 
-import { getDeadlineTone, METHOD_ICONS, PENDING_COPY_ICON } from './appearance';
 import type { Delivery } from '../../domain/delivery';
 import type { InspectionEntry, Portfolio } from '../../domain/portfolio';
 import {
@@ -17,6 +16,8 @@ import {
 import { t } from '../../i18n/translate';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
+
+import { getDeadlineTone, METHOD_ICONS, PENDING_COPY_ICON } from './appearance';
 
 function describeStatus(
   inspection: InspectionEntry,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { getDeadlineTone, PENDING_COPY_ICON } from './appearance';
 import type { DueCopy } from '../../domain/tenantCopies';
 import { describeCopyDeadline, summarizeUnits } from '../../i18n/describeTenantCopies';
 import { joinParts } from '../../i18n/format';
@@ -9,6 +8,8 @@ import { getInspectionName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { useToday } from '../../providers/todayContext';
 import { Row } from '../common/Row';
+
+import { getDeadlineTone, PENDING_COPY_ICON } from './appearance';
 
 /** Opens the inspection's Tenant copies screen. */
 export function DueCopyRow({ dueCopy }: { dueCopy: DueCopy }): ReactElement {

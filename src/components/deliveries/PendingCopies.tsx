@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { getDeadlineTone, PENDING_COPY_ICON } from './appearance';
 import type { InspectionEntry } from '../../domain/portfolio';
 import type { PendingCopy } from '../../domain/tenantCopies';
 import { getTenantEmails } from '../../domain/unit';
@@ -15,6 +14,8 @@ import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
 import { Section } from '../common/Section';
+
+import { getDeadlineTone, PENDING_COPY_ICON } from './appearance';
 
 interface PendingCopiesProps {
   inspection: InspectionEntry;

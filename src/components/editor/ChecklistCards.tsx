@@ -1,8 +1,6 @@
 import { Fragment, type ReactElement, type RefObject, useMemo } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { ChecklistItemCard } from './ChecklistItemCard';
-import { ScrollAnchor } from './ScrollAnchor';
 import { indexNotableItems } from '../../domain/checklistEdits';
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
@@ -12,6 +10,9 @@ import { useIncrementalCount } from '../../hooks/useIncrementalCount';
 import { t } from '../../i18n/translate';
 import type { DraftStore } from '../../services/draftStore';
 import { Button } from '../common/Button';
+
+import { ChecklistItemCard } from './ChecklistItemCard';
+import { ScrollAnchor } from './ScrollAnchor';
 
 export interface ChecklistProps {
   store: DraftStore;

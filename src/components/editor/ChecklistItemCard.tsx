@@ -2,11 +2,6 @@
 import { memo, type ReactElement, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ItemActionsButton } from './ItemActionsButton';
-import { requestItemEdit } from './itemDialogs';
-import { ItemEvidence } from './ItemEvidence';
-import { ItemHeading } from './ItemHeading';
-import { PreviousAnswer } from './PreviousAnswer';
 import { moveItem, renumberItems, updateItem } from '../../domain/checklistEdits';
 import type { ChecklistItem, ItemResult } from '../../domain/checklistItem';
 import type { Photo } from '../../domain/photo';
@@ -18,6 +13,12 @@ import { spacing } from '../../theme/metrics';
 import { Card } from '../common/Card';
 import { FieldError } from '../common/Field';
 import { ResultButtons, type ResultOption } from '../common/ResultButtons';
+
+import { ItemActionsButton } from './ItemActionsButton';
+import { requestItemEdit } from './itemDialogs';
+import { ItemEvidence } from './ItemEvidence';
+import { ItemHeading } from './ItemHeading';
+import { PreviousAnswer } from './PreviousAnswer';
 
 const RESULT_OPTIONS: ResultOption<ItemResult>[] = [
   { value: 'pass', label: t('labels.itemResult.pass'), tone: 'success', icon: 'check' },

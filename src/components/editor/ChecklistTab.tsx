@@ -1,10 +1,6 @@
 import { memo, type ReactElement, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { ChecklistCards, type ChecklistProps } from './ChecklistCards';
-import { ChecklistProgress } from './ChecklistProgress';
-import { requestNewItemText } from './itemDialogs';
-import { ReorderChecklist } from './ReorderChecklist';
 import { appendItem } from '../../domain/checklistEdits';
 import { useAction } from '../../hooks/useAction';
 import { useDraftState } from '../../hooks/useDraftStore';
@@ -13,6 +9,11 @@ import { useDialogs } from '../../providers/dialogsContext';
 import { useDevice } from '../../providers/servicesContext';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/Screen';
+
+import { ChecklistCards, type ChecklistProps } from './ChecklistCards';
+import { ChecklistProgress } from './ChecklistProgress';
+import { requestNewItemText } from './itemDialogs';
+import { ReorderChecklist } from './ReorderChecklist';
 
 export const ChecklistTab = memo(function ChecklistTab(props: ChecklistProps): ReactElement {
   const { store, attemptNumber } = props;

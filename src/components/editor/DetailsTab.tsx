@@ -1,10 +1,6 @@
 import { memo, type ReactElement, useRef } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { DateFields } from './DateFields';
-import { InspectorFields } from './InspectorFields';
-import { OverallResultField } from './OverallResultField';
-import { ScrollAnchor } from './ScrollAnchor';
 import { findDetailCompletionErrors } from '../../domain/completion';
 import { type DetailField, findDetailErrors } from '../../domain/draftContent';
 import type { ExpiryBasis } from '../../domain/expirySuggestions';
@@ -14,6 +10,11 @@ import type { DraftStore } from '../../services/draftStore';
 import { Card } from '../common/Card';
 import { ScrollContent } from '../common/Screen';
 import { TextField } from '../common/TextField';
+
+import { DateFields } from './DateFields';
+import { InspectorFields } from './InspectorFields';
+import { OverallResultField } from './OverallResultField';
+import { ScrollAnchor } from './ScrollAnchor';
 
 interface DetailsTabProps extends ExpiryBasis {
   store: DraftStore;

@@ -2,7 +2,6 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { ItemHeading } from './ItemHeading';
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
 import type { Photo } from '../../domain/photo';
@@ -19,6 +18,8 @@ import { ScrollContent } from '../common/Screen';
 import { Text } from '../common/Text';
 import { RESULT_APPEARANCES } from '../inspections/appearance';
 import { PhotoStrip } from '../photos/PhotoStrip';
+
+import { ItemHeading } from './ItemHeading';
 
 function ReadOnlyBanner(): ReactElement {
   return (

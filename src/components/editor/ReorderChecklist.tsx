@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { DraggableItemList } from './DraggableItemList';
 import { moveItem, renumberItems } from '../../domain/checklistEdits';
 import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
 import type { DraftStore } from '../../services/draftStore';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+
+import { DraggableItemList } from './DraggableItemList';
 
 export function ReorderChecklist({ store }: { store: DraftStore }): ReactElement {
   const items = useDraftState(store, (state) => state.items);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DetailProps } from './detailProps';
 import type { CalendarDate } from '../../domain/dates';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { listReminderDates } from '../../domain/reminders';
@@ -13,6 +12,8 @@ import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
+
+import type { DetailProps } from './detailProps';
 
 /** Empty unless the reminders will fire. */
 function useReminderDates({ isCurrent, expiryDate }: InspectionEntry): CalendarDate[] {

@@ -1,13 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DetailProps } from './detailProps';
-import { DetailsCard } from './DetailsCard';
-import { ItemResultRow } from './ItemResultRow';
-import { ResultCard } from './ResultCard';
-import { SecondaryActions } from './SecondaryActions';
-import { SignatureSection } from './SignatureSection';
-import { StatusBanner } from './StatusBanner';
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
 import { t } from '../../i18n/translate';
@@ -18,6 +11,14 @@ import { List } from '../common/List';
 import { Section } from '../common/Section';
 import { DeliveryStatusCard } from '../deliveries/DeliveryStatusCard';
 import { HistorySection } from '../renewal/HistorySection';
+
+import type { DetailProps } from './detailProps';
+import { DetailsCard } from './DetailsCard';
+import { ItemResultRow } from './ItemResultRow';
+import { ResultCard } from './ResultCard';
+import { SecondaryActions } from './SecondaryActions';
+import { SignatureSection } from './SignatureSection';
+import { StatusBanner } from './StatusBanner';
 
 type ListRow = ChecklistItem | 'closingSections';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useRepairActions } from './useRepairActions';
 import { listMenuActions, type MenuAction } from '../../domain/inspectionActions';
 import type { InspectionEntry, Portfolio } from '../../domain/portfolio';
 import { useAction } from '../../hooks/useAction';
@@ -15,6 +14,8 @@ import { t } from '../../i18n/translate';
 import { type Choice, useDialogs } from '../../providers/dialogsContext';
 import { HeaderButton } from '../common/Header';
 import { useOfferRenewalLink } from '../renewal/useOfferRenewalLink';
+
+import { useRepairActions } from './useRepairActions';
 
 const MENU_ROWS: Record<MenuAction, Omit<Choice<MenuAction>, 'value'>> = {
   reopen: {

@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { DetailProps } from './detailProps';
-import { useRenewAction } from './useRenewAction';
-import { useRepairActions } from './useRepairActions';
 import { getPrimaryAction } from '../../domain/inspectionActions';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n/translate';
 import { Button } from '../common/Button';
 import { EmailTenantButton } from '../report/EmailTenantButton';
+
+import type { DetailProps } from './detailProps';
+import { useRenewAction } from './useRenewAction';
+import { useRepairActions } from './useRepairActions';
 
 export function PrimaryActionButton({ inspection, record, portfolio }: DetailProps): ReactElement {
   const navigation = useNavigation();

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { DetailProps } from './detailProps';
-import { useRenewAction } from './useRenewAction';
 import { getPrimaryAction } from '../../domain/inspectionActions';
 import { canRenew } from '../../domain/renewalChain';
 import { useReportActions } from '../../hooks/useReportActions';
@@ -14,6 +12,9 @@ import type { IconName } from '../common/Icon';
 import { IconDisc } from '../common/IconDisc';
 import { Text } from '../common/Text';
 import { EmailTenantButton } from '../report/EmailTenantButton';
+
+import type { DetailProps } from './detailProps';
+import { useRenewAction } from './useRenewAction';
 
 // Three tiles fit on the smallest phone. With larger text they wrap.
 const MIN_TILE_WIDTH = 88;

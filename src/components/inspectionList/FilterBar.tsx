@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { FilterChip } from './FilterChip';
 import type { InspectionFilters, StatusFilter } from '../../domain/inspectionFilters';
 import { INSPECTION_TYPES, type InspectionType } from '../../domain/inspectionType';
 import type { Property } from '../../domain/property';
@@ -10,6 +9,8 @@ import { getTypeName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import type { Choice } from '../../providers/dialogsContext';
 import { ChipGroup } from '../common/Chip';
+
+import { FilterChip } from './FilterChip';
 
 const STATUSES: InspectionStatus[] = [
   'overdue',

@@ -1,8 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FilterBar } from './FilterBar';
-import { InspectionResults } from './InspectionResults';
 import {
   EMPTY_FILTERS,
   filterInspections,
@@ -18,6 +16,9 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/Screen';
 import { Text } from '../common/Text';
+
+import { FilterBar } from './FilterBar';
+import { InspectionResults } from './InspectionResults';
 
 export function FilteredInspections({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const [filters, setFilters] = useInspectionFilters(portfolio);

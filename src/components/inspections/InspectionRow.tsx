@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 
-import { TYPE_ICONS } from './appearance';
-import { StatusPill } from './StatusPill';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { describeDaysLeft, describeInspection } from '../../i18n/describeInspection';
 import { getInspectionName, getTargetName } from '../../i18n/names';
 import { useToday } from '../../providers/todayContext';
 import { Row } from '../common/Row';
+
+import { TYPE_ICONS } from './appearance';
+import { StatusPill } from './StatusPill';
 
 interface InspectionRowProps {
   inspection: InspectionEntry;

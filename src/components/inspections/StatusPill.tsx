@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { STATUS_APPEARANCES } from './appearance';
 import type { InspectionStatus } from '../../domain/status';
 import { t } from '../../i18n/translate';
 import { Pill } from '../common/Pill';
+
+import { STATUS_APPEARANCES } from './appearance';
 
 interface StatusPillProps {
   /** Null shows "No inspections". */

@@ -1,15 +1,16 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { FieldError } from 'react-hook-form';
 
-import { CustomNameField } from './CustomNameField';
-import { PropertyField, UnitField } from './TargetFields';
-import type { TypePickerProps } from './TypePickers';
 import type { InspectionSubject } from '../../domain/inspection';
 import type { InspectionType } from '../../domain/inspectionType';
 import type { Portfolio } from '../../domain/portfolio';
 import type { Region } from '../../domain/region';
 import { t } from '../../i18n/translate';
 import { Section } from '../common/Section';
+
+import { CustomNameField } from './CustomNameField';
+import { PropertyField, UnitField } from './TargetFields';
+import type { TypePickerProps } from './TypePickers';
 
 interface SubjectFieldsProps {
   portfolio: Portfolio;

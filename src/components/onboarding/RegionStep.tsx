@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { OnboardingStep } from './OnboardingStep';
 import { type Region, REGIONS } from '../../domain/region';
 import { t } from '../../i18n/translate';
 import { AppIcon } from '../common/AppIcon';
@@ -9,6 +8,8 @@ import { RowCard } from '../common/Card';
 import { RadioRow } from '../common/Row';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
+
+import { OnboardingStep } from './OnboardingStep';
 
 interface RegionStepProps {
   region: Region;

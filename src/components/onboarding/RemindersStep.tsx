@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { OnboardingStep } from './OnboardingStep';
 import { REMINDER_OFFSETS_DAYS } from '../../domain/reminders';
 import { t } from '../../i18n/translate';
 import { Button } from '../common/Button';
@@ -9,6 +8,8 @@ import { IconDisc } from '../common/IconDisc';
 import { Row } from '../common/Row';
 import { Text } from '../common/Text';
 import { HibernationNotice } from '../settings/HibernationNotice';
+
+import { OnboardingStep } from './OnboardingStep';
 
 interface RemindersStepProps {
   isSaving: boolean;

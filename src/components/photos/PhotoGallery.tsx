@@ -3,13 +3,14 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
-import { PhotoImage } from './PhotoImage';
-import { PhotoThumbnail } from './PhotoThumbnail';
 import type { Photo } from '../../domain/photo';
 import { t } from '../../i18n/translate';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { EmptyState } from '../common/EmptyState';
 import { Text } from '../common/Text';
+
+import { PhotoImage } from './PhotoImage';
+import { PhotoThumbnail } from './PhotoThumbnail';
 
 const MAX_ZOOM_SCALE = 4;
 

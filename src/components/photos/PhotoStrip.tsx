@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { PHOTO_TILE_STYLE, PhotoThumbnail } from './PhotoThumbnail';
 import { MAX_PHOTOS_PER_ITEM, type Photo } from '../../domain/photo';
 import { useAddPhotos } from '../../hooks/useAddPhotos';
 import { t } from '../../i18n/translate';
@@ -12,6 +11,8 @@ import { createThemedStyles, useTheme } from '../../theme/theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+import { PHOTO_TILE_STYLE, PhotoThumbnail } from './PhotoThumbnail';
 
 /** Stays enabled at the limit, where a press explains the limit. */
 function AddPhotoTile({

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { PhotoImage } from './PhotoImage';
 import type { Photo } from '../../domain/photo';
 import { radius } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+
+import { PhotoImage } from './PhotoImage';
 
 export const PHOTO_TILE_STYLE = {
   width: 52,

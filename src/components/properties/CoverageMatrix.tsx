@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { MISSING_APPEARANCE } from './appearance';
-import { MatrixCell } from './MatrixCell';
 import { type CoverageCell, type CoverageRow, isRecordMissing } from '../../domain/coverage';
 import { STANDARD_TYPES } from '../../domain/inspectionType';
 import type { Region } from '../../domain/region';
@@ -15,6 +13,9 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { TYPE_ICONS } from '../inspections/appearance';
+
+import { MISSING_APPEARANCE } from './appearance';
+import { MatrixCell } from './MatrixCell';
 
 // "Room 12" fits beside its cells. A longer label goes above them.
 const MAX_INLINE_LABEL_LENGTH = 7;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MISSING_APPEARANCE } from './appearance';
 import type { CoverageCell } from '../../domain/coverage';
 import type { Region } from '../../domain/region';
 import { getWorstStatus } from '../../domain/status';
@@ -15,6 +14,8 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { STATUS_APPEARANCES } from '../inspections/appearance';
+
+import { MISSING_APPEARANCE } from './appearance';
 
 const OPTIONAL_APPEARANCE = { tone: 'neutral', icon: 'plus' } as const;
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MISSING_APPEARANCE } from './appearance';
 import { listTypeCoverage, type TypeCoverage } from '../../domain/coverage';
 import type { PropertyEntry } from '../../domain/portfolio';
 import type { Region } from '../../domain/region';
@@ -15,6 +14,8 @@ import { Pill } from '../common/Pill';
 import { RowContent } from '../common/Row';
 import { STATUS_APPEARANCES } from '../inspections/appearance';
 import { StatusPill } from '../inspections/StatusPill';
+
+import { MISSING_APPEARANCE } from './appearance';
 
 const COVERAGE_APPEARANCES = {
   ...STATUS_APPEARANCES,

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { createDeleteChoice, FILE_CERTIFICATE_CHOICE } from './actionChoices';
-import { HeaderActions } from './HeaderActions';
 import type { PropertyEntry } from '../../domain/portfolio';
 import { useAction } from '../../hooks/useAction';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
@@ -10,6 +8,9 @@ import { joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { type Choice, useDialogs } from '../../providers/dialogsContext';
 import { StackHeader } from '../common/Header';
+
+import { createDeleteChoice, FILE_CERTIFICATE_CHOICE } from './actionChoices';
+import { HeaderActions } from './HeaderActions';
 
 const ACTIONS: Choice<'auditPack' | 'fileCertificate' | 'delete'>[] = [
   {

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { InspectionRows } from './InspectionRows';
-import { NoInspectionsCard } from './NoInspectionsCard';
 import type { PropertyEntry } from '../../domain/portfolio';
 import { t } from '../../i18n/translate';
 import { Section } from '../common/Section';
+
+import { InspectionRows } from './InspectionRows';
+import { NoInspectionsCard } from './NoInspectionsCard';
 
 /** The property's own records. Those of the shared areas are apart, as they cover no unit. */
 export function WholePropertySection({ property }: { property: PropertyEntry }): ReactElement {

@@ -1,9 +1,10 @@
-import { RenewalLinkQuestion } from './RenewalLinkQuestion';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { getLinkKind, listLinkCandidates } from '../../domain/renewalChain';
 import { useRenewalLinks } from '../../hooks/useRenewalLinks';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
+
+import { RenewalLinkQuestion } from './RenewalLinkQuestion';
 
 /**
  * Returns a function to call after completing an inspection. If the inspection is unlinked and a

@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SearchInput } from './SearchBar';
 import { t } from '../../i18n/translate';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { HeaderButton, HeaderSurface } from '../common/Header';
+
+import { SearchInput } from './SearchBar';
 
 interface SearchHeaderProps {
   searchText: string;

@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SearchResultRow } from './SearchResultRow';
 import { groupBy } from '../../domain/collections';
 import { findSearchResults, SEARCH_KINDS, type SearchIndexEntry } from '../../domain/search';
 import { splitSearchWords } from '../../domain/searchText';
@@ -10,6 +9,8 @@ import { t } from '../../i18n/translate';
 import { EmptyState } from '../common/EmptyState';
 import { GroupedList } from '../common/GroupedList';
 import { ScrollContent } from '../common/Screen';
+
+import { SearchResultRow } from './SearchResultRow';
 
 interface SearchResultsProps {
   index: SearchIndexEntry[];

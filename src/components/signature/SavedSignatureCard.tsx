@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SignatureButtons } from './SignatureButtons';
-import { SignatureImage } from './SignatureImage';
 import type { InspectionRecord } from '../../domain/records';
 import type { Signature } from '../../domain/signature';
 import { useAction } from '../../hooks/useAction';
@@ -16,6 +14,9 @@ import { createThemedStyles } from '../../theme/theme';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { RowContent } from '../common/Row';
+
+import { SignatureButtons } from './SignatureButtons';
+import { SignatureImage } from './SignatureImage';
 
 interface SavedSignatureCardProps {
   record: InspectionRecord;

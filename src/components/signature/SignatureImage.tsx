@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { StrokesSvg } from './StrokesSvg';
 import type { Signature } from '../../domain/signature';
 import { getSignatureViewBox } from '../../domain/signaturePath';
 import { t } from '../../i18n/translate';
+
+import { StrokesSvg } from './StrokesSvg';
 
 /** A saved signature, cropped to its strokes and centered in the available width. */
 export function SignatureImage({ signature }: { signature: Signature }): ReactElement {

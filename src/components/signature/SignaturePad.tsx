@@ -1,13 +1,14 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
-import { StrokeInput } from './StrokeInput';
-import { StrokesSvg } from './StrokesSvg';
 import { addStroke, type Drawing, type Size, type Stroke } from '../../domain/signature';
 import { t } from '../../i18n/translate';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { Text } from '../common/Text';
+
+import { StrokeInput } from './StrokeInput';
+import { StrokesSvg } from './StrokesSvg';
 
 const PREFERRED_SIZE = { width: 330, height: 240 };
 

@@ -1,10 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SavedSignatureCard } from './SavedSignatureCard';
-import { SignatureButtons } from './SignatureButtons';
-import { SignaturePad } from './SignaturePad';
-import { SigningStatement } from './SigningStatement';
 import type { InspectionRecord } from '../../domain/records';
 import type { Drawing } from '../../domain/signature';
 import { useAction } from '../../hooks/useAction';
@@ -15,6 +11,11 @@ import { setSignature } from '../../services/signature';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { Card } from '../common/Card';
 import { ScrollContent } from '../common/Screen';
+
+import { SavedSignatureCard } from './SavedSignatureCard';
+import { SignatureButtons } from './SignatureButtons';
+import { SignaturePad } from './SignaturePad';
+import { SigningStatement } from './SigningStatement';
 
 interface SignatureTabProps {
   record: InspectionRecord;

@@ -2,8 +2,9 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
-import { StrokesSvg } from './StrokesSvg';
 import type { Point, Stroke } from '../../domain/signature';
+
+import { StrokesSvg } from './StrokesSvg';
 
 type StrokeListener = (stroke: Stroke) => void;
 

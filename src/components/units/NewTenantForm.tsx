@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
-import { TenantFields } from './TenantFields';
 import { createTenantFormValues, hasTenant, newTenantFormSchema } from '../../domain/unit';
 import type { UnitEntry } from '../../domain/unitEntry';
 import { useAction } from '../../hooks/useAction';
@@ -13,6 +12,8 @@ import { useDevice } from '../../providers/servicesContext';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Screen, ScrollContent } from '../common/Screen';
+
+import { TenantFields } from './TenantFields';
 
 interface NewTenantFormProps {
   unit: UnitEntry;

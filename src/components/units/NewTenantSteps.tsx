@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { TenantCertificates } from './TenantCertificates';
 import type { UnitEntry } from '../../domain/unitEntry';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n/translate';
@@ -12,6 +11,8 @@ import { Row } from '../common/Row';
 import { Screen, ScrollContent } from '../common/Screen';
 import { Section } from '../common/Section';
 import { TYPE_ICONS } from '../inspections/appearance';
+
+import { TenantCertificates } from './TenantCertificates';
 
 interface NewTenantStepsProps {
   unit: UnitEntry;

@@ -1,8 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createDatePicker } from './expoDatePicker';
 import { setPlatform } from '../../../test/nativeModules';
+
+import { createDatePicker } from './expoDatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

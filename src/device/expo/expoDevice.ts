@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { Device } from '../device';
+
 import { createDatePicker } from './expoDatePicker';
 import { createDirectoryExporter } from './expoDirectoryExporter';
 import { expoDocumentPicker } from './expoDocumentPicker';
@@ -14,7 +16,6 @@ import { createReminderScheduler } from './expoReminderScheduler';
 import { expoShareSheet } from './expoShareSheet';
 import { createSqlConnectionOpener } from './expoSqlConnection';
 import { expoSystem } from './expoSystem';
-import type { Device } from '../device';
 
 export function createExpoDevice(): Device {
   return {

@@ -1,8 +1,9 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { buildNativeError, setPlatform } from '../../../test/nativeModules';
+
 import { createDirectoryExporter } from './expoDirectoryExporter';
 import { expoFileSystem as fileSystem } from './expoFileSystem';
-import { buildNativeError, setPlatform } from '../../../test/nativeModules';
 
 const PICKED_URI = 'content://storage/tree/Documents';
 const FILE = {

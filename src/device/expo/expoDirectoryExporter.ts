@@ -1,10 +1,11 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { classifyWriteError, hasErrorCode } from './nativeErrors';
 import { reserveUniqueFileName } from '../../domain/fileNames';
 import type { SharedFile } from '../documents';
 import type { DirectoryExporter } from '../sharing';
+
+import { classifyWriteError, hasErrorCode } from './nativeErrors';
 
 async function pickDirectory(): Promise<Directory | null> {
   try {

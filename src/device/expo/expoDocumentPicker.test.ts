@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 
+import { setPlatform } from '../../../test/nativeModules';
+
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { expoFileSystem } from './expoFileSystem';
-import { setPlatform } from '../../../test/nativeModules';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));

@@ -2,10 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 
-import { expoFileSystem } from './expoFileSystem';
-import { classifyWriteError } from './nativeErrors';
 import type { DocumentPicker, PickedDocument } from '../documents';
 import { joinUri } from '../fileSystem';
+
+import { expoFileSystem } from './expoFileSystem';
+import { classifyWriteError } from './nativeErrors';
 
 async function copyToCache(contentUri: string): Promise<string> {
   // The document's own name is not used, because its provider may report any text.

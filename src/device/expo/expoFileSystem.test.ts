@@ -1,8 +1,9 @@
 import { Directory, File } from 'expo-file-system';
 
-import { expoFileSystem as fileSystem } from './expoFileSystem';
 import { mockFullDiskOnce } from '../../../test/nativeModules';
 import { joinUri } from '../fileSystem';
+
+import { expoFileSystem as fileSystem } from './expoFileSystem';
 
 const directoryUri = joinUri(fileSystem.cacheDirectoryUri, 'exports');
 const uri = joinUri(directoryUri, 'first.txt');

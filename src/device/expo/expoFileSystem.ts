@@ -1,7 +1,8 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
-import { classifyWriteError } from './nativeErrors';
 import type { FileReader, FileSystem, FileWriter } from '../fileSystem';
+
+import { classifyWriteError } from './nativeErrors';
 
 async function runWrite<Result>(write: () => Result | Promise<Result>): Promise<Result> {
   try {

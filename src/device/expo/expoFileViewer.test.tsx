@@ -1,8 +1,9 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { startActivityAsync } from 'expo-intent-launcher';
 
-import { createFileViewer } from './expoFileViewer';
 import { buildNativeError, setPlatform, spyOnErrorLog } from '../../../test/nativeModules';
+
+import { createFileViewer } from './expoFileViewer';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn() }));

@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import { logError } from './nativeErrors';
 import type { DocumentViewProps, FileViewer, SharedFile } from '../documents';
+
+import { logError } from './nativeErrors';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 

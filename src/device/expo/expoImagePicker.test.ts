@@ -5,8 +5,9 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { expoImagePicker } from './expoImagePicker';
 import { buildNativeError, mockFullDiskOnce } from '../../../test/nativeModules';
+
+import { expoImagePicker } from './expoImagePicker';
 
 jest.mock('expo-image-picker');
 

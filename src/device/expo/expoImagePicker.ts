@@ -6,9 +6,10 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { classifyWriteError, hasErrorCode } from './nativeErrors';
 import { AppError } from '../../domain/errors';
 import type { ImageFile, ImagePicker } from '../images';
+
+import { classifyWriteError, hasErrorCode } from './nativeErrors';
 
 function toImageFiles(result: ImagePickerResult): ImageFile[] {
   if (result.canceled) return [];

@@ -1,9 +1,10 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
-import { classifyWriteError } from './nativeErrors';
 import { AppError } from '../../domain/errors';
 import { TaskQueue } from '../../domain/taskQueue';
 import type { ImageFile, ImageResizer } from '../images';
+
+import { classifyWriteError } from './nativeErrors';
 
 const JPEG_QUALITY = 0.7;
 

@@ -1,7 +1,8 @@
 import { composeAsync, isAvailableAsync } from 'expo-mail-composer';
 
-import { expoMailComposer } from './expoMailComposer';
 import { buildNativeError, spyOnErrorLog } from '../../../test/nativeModules';
+
+import { expoMailComposer } from './expoMailComposer';
 
 jest.mock('expo-mail-composer', () => ({
   ...jest.requireActual('expo-mail-composer/build/MailComposer.types'),

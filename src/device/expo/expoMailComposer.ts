@@ -1,7 +1,8 @@
 import { composeAsync, isAvailableAsync, MailComposerStatus } from 'expo-mail-composer';
 
-import { logError } from './nativeErrors';
 import type { MailComposer, MailDraft, MailOutcome } from '../sharing';
+
+import { logError } from './nativeErrors';
 
 async function composeMail({ attachmentUris, ...fields }: MailDraft): Promise<MailOutcome> {
   try {

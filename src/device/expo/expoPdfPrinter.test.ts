@@ -1,7 +1,8 @@
 import { printToFileAsync } from 'expo-print';
 
-import { expoPdfPrinter } from './expoPdfPrinter';
 import { buildNativeError, mockFullDiskOnce, setPlatform } from '../../../test/nativeModules';
+
+import { expoPdfPrinter } from './expoPdfPrinter';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 

@@ -1,10 +1,11 @@
 import { type FilePrintOptions, printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
-import { classifyWriteError } from './nativeErrors';
 import { AppError } from '../../domain/errors';
 import { TaskQueue } from '../../domain/taskQueue';
 import type { PdfPrinter, PrintJob } from '../documents';
+
+import { classifyWriteError } from './nativeErrors';
 
 const PRINT_TIMEOUT_MS = 120_000;
 

@@ -1,7 +1,8 @@
 import * as Notifications from 'expo-notifications';
 
-import { createReminderScheduler } from './expoReminderScheduler';
 import { setPlatform } from '../../../test/nativeModules';
+
+import { createReminderScheduler } from './expoReminderScheduler';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),

@@ -2,8 +2,9 @@ import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
 import { Appearance, Linking } from 'react-native';
 
-import { expoSystem } from './expoSystem';
 import { spyOnErrorLog } from '../../../test/nativeModules';
+
+import { expoSystem } from './expoSystem';
 
 jest.mock('expo-constants', () => ({ expoConfig: { version: '1.2.3' } }));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));

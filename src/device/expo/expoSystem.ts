@@ -5,9 +5,10 @@ import { getLocales } from 'expo-localization';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { Appearance, Linking } from 'react-native';
 
-import { logError } from './nativeErrors';
 import { AppError } from '../../domain/errors';
 import type { HapticFeedback, System } from '../system';
+
+import { logError } from './nativeErrors';
 
 const NOTIFICATION_FEEDBACK_TYPES = {
   success: NotificationFeedbackType.Success,

@@ -1,7 +1,6 @@
 // The two JSON entries of a backup. docs/backup-format.md describes them.
 import { z } from 'zod';
 
-import { BACKUP_KINDS, type BackupIdentity } from './backupFileName';
 import { attachmentSchema, MAX_ATTACHMENT_BYTES } from '../attachment';
 import { checklistItemSchema } from '../checklistItem';
 import { deliverySchema } from '../delivery';
@@ -14,6 +13,8 @@ import type { Records } from '../records';
 import { SCHEMA_VERSION, type Settings, settingsSchema } from '../settings';
 import { templateSchema } from '../template';
 import { unitSchema } from '../unit';
+
+import { BACKUP_KINDS, type BackupIdentity } from './backupFileName';
 
 export const BACKUP_FORMAT = 1;
 

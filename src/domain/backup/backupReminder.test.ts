@@ -1,6 +1,7 @@
-import { isBackupDue } from './backupReminder';
 import { buildProperty } from '../../../dev/builders';
 import { buildPortfolio } from '../../../test/buildPortfolio';
+
+import { isBackupDue } from './backupReminder';
 
 function toNoon(date: string) {
   return new Date(`${date}T12:00`).toISOString();

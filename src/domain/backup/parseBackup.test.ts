@@ -1,8 +1,9 @@
-import { createManifest } from './backupFormat';
-import { parseBackupData, parseManifest } from './parseBackup';
 import { buildInspection, buildProperty, createEmptyRecords } from '../../../dev/builders';
 import { buildBackupRecords } from '../../../test/backupRecords';
 import { createDefaultSettings } from '../settings';
+
+import { createManifest } from './backupFormat';
+import { parseBackupData, parseManifest } from './parseBackup';
 
 const IDENTITY = { kind: 'full', createdAt: '2027-01-09T12:00:00.000Z' } as const;
 

@@ -1,6 +1,9 @@
 // Turns the text of a backup's JSON entries into valid values, or throws `BackupRefusal`.
 import type { z } from 'zod';
 
+import { t } from '../../i18n/translate';
+import { SCHEMA_VERSION } from '../settings';
+
 import {
   BACKUP_FORMAT,
   type BackupData,
@@ -14,8 +17,6 @@ import {
 } from './backupFormat';
 import { validateIntegrity } from './recordIntegrity';
 import { BackupRefusal, type RefusalReason } from './refusal';
-import { t } from '../../i18n/translate';
-import { SCHEMA_VERSION } from '../settings';
 
 const SECTION_NAMES = [...TABLE_NAMES, 'settings', 'landlord'] as const;
 

@@ -1,10 +1,11 @@
 // The rules between rows, which a schema for one row cannot express.
-import { TABLE_NAMES, type TableName } from './backupFormat';
-import { BackupRefusal, type RefusalReason } from './refusal';
 import { t } from '../../i18n/translate';
 import { indexById } from '../collections';
 import type { Inspection } from '../inspection';
 import type { Records } from '../records';
+
+import { TABLE_NAMES, type TableName } from './backupFormat';
+import { BackupRefusal, type RefusalReason } from './refusal';
 
 function validateRows<Row>(
   reason: RefusalReason,

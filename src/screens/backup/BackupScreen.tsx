@@ -1,7 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { BackupResult } from './BackupResult';
 import { BackupIntro } from '../../components/backup/BackupIntro';
 import { Button } from '../../components/common/Button';
 import { StackHeader } from '../../components/common/Header';
@@ -13,6 +12,8 @@ import { useLongTask } from '../../hooks/useLongTask';
 import { t } from '../../i18n/translate';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { CreatedBackup } from '../../services/backup/createBackup';
+
+import { BackupResult } from './BackupResult';
 
 export function BackupScreen({ route }: RootScreenProps<'Backup'>): ReactElement {
   const { kind } = route.params;

@@ -1,6 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 
-import { RestoreReview } from './RestoreReview';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { EmptyState } from '../../components/common/EmptyState';
@@ -15,6 +14,8 @@ import { t } from '../../i18n/translate';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useDevice } from '../../providers/servicesContext';
 import { type BackupFile, pickBackupFile } from '../../services/backup/pickBackupFile';
+
+import { RestoreReview } from './RestoreReview';
 
 interface PickFrameProps extends PropsWithChildren {
   file: BackupFile | null;

@@ -4,7 +4,6 @@ import { type ReactElement, useRef, useState } from 'react';
 import { type FieldErrors, useController, useForm } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { NoPropertiesScreen } from './NoPropertiesScreen';
 import { CertificateFields } from '../../components/certificate/CertificateFields';
 import { PredecessorCard } from '../../components/certificate/PredecessorCard';
 import { type NextStep, SaveButtons } from '../../components/certificate/SaveButtons';
@@ -33,6 +32,8 @@ import type { RootParams, RootScreenProps } from '../../navigation/routes';
 import { useDialogs } from '../../providers/dialogsContext';
 import { fileCertificate } from '../../services/fileCertificate';
 import { spacing } from '../../theme/metrics';
+
+import { NoPropertiesScreen } from './NoPropertiesScreen';
 
 interface CertificateFormProps {
   portfolio: Portfolio;

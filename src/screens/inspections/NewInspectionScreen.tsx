@@ -4,7 +4,6 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { NoPropertiesScreen } from './NoPropertiesScreen';
 import { Button } from '../../components/common/Button';
 import { RowCard } from '../../components/common/Card';
 import { DateField } from '../../components/common/DateField';
@@ -25,6 +24,8 @@ import { useWrite } from '../../hooks/useWrite';
 import { t } from '../../i18n/translate';
 import type { InspectionPreset, RootScreenProps } from '../../navigation/routes';
 import { startInspection } from '../../services/startInspection';
+
+import { NoPropertiesScreen } from './NoPropertiesScreen';
 
 interface NewInspectionFormProps {
   portfolio: Portfolio;

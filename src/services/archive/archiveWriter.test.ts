@@ -1,6 +1,7 @@
-import { writeArchive } from './archiveWriter';
 import { FakeFileSystem } from '../../../dev/fakes/fakeFileSystem';
 import { createControl, freezeDate, unzipEntries } from '../../../test/backupActions';
+
+import { writeArchive } from './archiveWriter';
 
 const ARCHIVE_URI = 'file:///cache/archive.zip';
 

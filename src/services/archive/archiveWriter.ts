@@ -1,12 +1,13 @@
 import { buf as computeCrc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 
-import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT } from './archiveLimits';
 import type { FileSystem, FileWriter } from '../../device/fileSystem';
 import { AppError } from '../../domain/errors';
 import { t } from '../../i18n/translate';
 import { runSteps, type TaskControl } from '../longTask';
 import { verifyFileSize } from '../temporaryFiles';
+
+import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT } from './archiveLimits';
 
 export interface ArchiveSource {
   /** The path in the archive, with `/` between directories. Must be unique. */

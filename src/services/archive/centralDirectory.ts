@@ -1,9 +1,10 @@
 // Reads a zip's list of entries by random access. Offsets follow PKWARE's APPNOTE.TXT, section 4.3.
 import { strFromU8 } from 'fflate';
 
-import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT } from './archiveLimits';
 import type { FileReader } from '../../device/fileSystem';
 import { BackupRefusal } from '../../domain/backup/refusal';
+
+import { MAX_ARCHIVE_BYTES, MAX_ENTRY_COUNT } from './archiveLimits';
 
 export interface ArchiveEntry {
   name: string;

@@ -10,6 +10,7 @@ import {
 import { FakeDevice } from '../../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../../dev/seedDevice';
 import { CancellationError } from '../longTask';
+
 import { readAuditContent } from './auditContent';
 import { createAuditPack } from './createAuditPack';
 import { createSummaryTables } from './summaryTables';

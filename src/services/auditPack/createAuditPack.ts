@@ -13,6 +13,7 @@ import { createReportFile } from '../report/createReportFile';
 import { printDocument } from '../report/printDocument';
 import type { Services } from '../services';
 import { reserveExportFile } from '../temporaryFiles';
+
 import type { AuditContent } from './auditContent';
 import { renderSummary } from './renderSummary';
 

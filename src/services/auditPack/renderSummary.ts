@@ -1,10 +1,11 @@
-import type { AuditContent } from './auditContent';
-import { createSummaryTables, type SummaryTable } from './summaryTables';
 import { formatDate, joinParts } from '../../i18n/format';
 import { formatAddress } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { html, type Html, type HtmlValue } from '../report/html';
 import { renderField, renderHeader, renderPage, renderText } from '../report/page';
+
+import type { AuditContent } from './auditContent';
+import { createSummaryTables, type SummaryTable } from './summaryTables';
 
 const SUMMARY_STYLES = html`<style>
   h2 {

@@ -1,5 +1,4 @@
 // The content of the audit pack's summary, as plain text.
-import type { AuditContent, AuditRecord } from './auditContent';
 import { listPropertyMissingRecords } from '../../domain/coverage';
 import type { InspectionEntry, PropertyEntry } from '../../domain/portfolio';
 import { getRepairDueDate } from '../../domain/repair';
@@ -10,6 +9,8 @@ import type { en } from '../../i18n/en';
 import { formatDate, joinParts } from '../../i18n/format';
 import { getInspectionName, getTypeName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
+
+import type { AuditContent, AuditRecord } from './auditContent';
 
 export interface SummaryTable {
   title: string;

@@ -1,4 +1,3 @@
-import { listKeptBackups } from './keptBackups';
 import { buildInspection } from '../../../dev/builders';
 import {
   createCancellingControl,
@@ -10,6 +9,8 @@ import {
 } from '../../../test/backupActions';
 import { buildBackupRecords } from '../../../test/backupRecords';
 import { CancellationError } from '../longTask';
+
+import { listKeptBackups } from './keptBackups';
 
 beforeEach(() => freezeDate('2027-01-09T14:30:05'));
 

@@ -1,5 +1,3 @@
-import { deleteReplacedBackups, keepBackup, type KeptBackup } from './keptBackups';
-import { readBackup } from './readBackup';
 import type { Device } from '../../device/device';
 import { type FileSystem, joinUri } from '../../device/fileSystem';
 import type { BackupIdentity, BackupKind } from '../../domain/backup/backupFileName';
@@ -28,6 +26,9 @@ import { type ArchiveSource, writeArchive } from '../archive/archiveWriter';
 import { runSteps, startStage, type TaskControl, throwIfAborted } from '../longTask';
 import type { Services } from '../services';
 import { withTemporaryDirectory } from '../temporaryFiles';
+
+import { deleteReplacedBackups, keepBackup, type KeptBackup } from './keptBackups';
+import { readBackup } from './readBackup';
 
 export interface BackupRequest {
   kind: BackupKind;

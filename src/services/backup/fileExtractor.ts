@@ -1,4 +1,3 @@
-import type { ArchivedFile } from './readBackup';
 import type { Device } from '../../device/device';
 import { type FileReader, joinUri } from '../../device/fileSystem';
 import {
@@ -12,6 +11,8 @@ import {
 import { readEntry } from '../archive/archiveReader';
 import { deleteStoredFiles } from '../recordFiles';
 import { writeFileBytes } from '../temporaryFiles';
+
+import type { ArchivedFile } from './readBackup';
 
 const EXTENSION_PATTERN = /\.\w{1,8}$/;
 

@@ -1,9 +1,10 @@
 import ICAL from 'ical.js';
 
-import { createCalendarFile } from './calendar';
 import { buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
 import { FakeDevice } from '../../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../../dev/seedDevice';
+
+import { createCalendarFile } from './calendar';
 
 /** Exports, and reads the events back with another library. */
 async function exportEvents(records = {}) {

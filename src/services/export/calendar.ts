@@ -14,6 +14,7 @@ import { formatAddress, getInspectionName, getTargetName } from '../../i18n/name
 import { t } from '../../i18n/translate';
 import { readPortfolio } from '../../storage/readModels';
 import type { Services } from '../services';
+
 import { writeTextExport } from './writeTextExport';
 
 const SECONDS_PER_HOUR = 3600;

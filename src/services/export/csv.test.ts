@@ -1,4 +1,3 @@
-import { formatCsv } from './csv';
 import {
   buildChecklistItem,
   buildInspection,
@@ -6,6 +5,8 @@ import {
   buildUnit,
 } from '../../../dev/builders';
 import { buildPortfolio } from '../../../test/buildPortfolio';
+
+import { formatCsv } from './csv';
 
 /** The text after the header line. */
 function formatRows(records) {

@@ -8,6 +8,7 @@ import { getInspectionName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { readPortfolio } from '../../storage/readModels';
 import type { Services } from '../services';
+
 import { writeTextExport } from './writeTextExport';
 
 // Without it, Excel reads the file in the system's legacy encoding.

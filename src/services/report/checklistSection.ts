@@ -1,12 +1,13 @@
-import { html, type Html, type HtmlValue } from './html';
-import { renderNotice, renderPill, renderText } from './page';
-import type { ReportContent } from './reportContent';
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
 import { MAX_PHOTO_WIDTH, type Photo } from '../../domain/photo';
 import { formatDate, formatList, joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { RESULT_TONES } from '../../theme/resultTones';
+
+import { html, type Html, type HtmlValue } from './html';
+import { renderNotice, renderPill, renderText } from './page';
+import type { ReportContent } from './reportContent';
 
 // These limits keep the summary on the first page. The checklist has every item in full.
 const MAX_SUMMARIZED_ITEMS = 6;

@@ -1,6 +1,3 @@
-import { html, type Html, type HtmlValue } from './html';
-import { renderField, renderText } from './page';
-import type { ReportContent } from './reportContent';
 import type { Landlord } from '../../domain/landlord';
 import { getRepairDate } from '../../domain/repair';
 import type { Signature } from '../../domain/signature';
@@ -11,6 +8,10 @@ import {
 } from '../../domain/signaturePath';
 import { formatDate, formatFileSize, joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
+
+import { html, type Html, type HtmlValue } from './html';
+import { renderField, renderText } from './page';
+import type { ReportContent } from './reportContent';
 
 function renderNotes(notes: string | null): HtmlValue {
   if (notes === null) return null;

@@ -1,4 +1,3 @@
-import { createReportFile } from './createReportFile';
 import {
   buildAttachment,
   buildChecklistItem,
@@ -10,6 +9,8 @@ import {
 } from '../../../dev/builders';
 import { FakeDevice } from '../../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../../dev/seedDevice';
+
+import { createReportFile } from './createReportFile';
 
 function seedRecords(device, records = {}, createFileBytes?) {
   const defaults = { properties: [buildProperty()], inspections: [buildInspection()] };

@@ -1,11 +1,12 @@
-import { printDocument } from './printDocument';
-import { renderReport } from './renderReport';
-import { readReportContent } from './reportContent';
 import type { SharedFile } from '../../device/documents';
 import { createFileName } from '../../domain/fileNames';
 import { joinParts } from '../../i18n/format';
 import { getInspectionName } from '../../i18n/names';
 import type { Services } from '../services';
+
+import { printDocument } from './printDocument';
+import { renderReport } from './renderReport';
+import { readReportContent } from './reportContent';
 
 /** Prints `Gas safety - Alder House Flat 2 - 2027-01-09.pdf` from the stored record. */
 export async function createReportFile(

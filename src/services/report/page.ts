@@ -1,8 +1,9 @@
 // The parts that every printed document shares.
-import { html, type Html, type HtmlValue } from './html';
-import { PAGE_STYLES } from './pageStyles';
 import type { Region } from '../../domain/region';
 import type { Tone } from '../../theme/colors';
+
+import { html, type Html, type HtmlValue } from './html';
+import { PAGE_STYLES } from './pageStyles';
 
 const LANGUAGE_TAGS: Record<Region, string> = { UK: 'en-GB', US: 'en-US' };
 

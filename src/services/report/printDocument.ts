@@ -1,8 +1,9 @@
-import type { Html } from './html';
 import type { Device } from '../../device/device';
 import type { SharedFile } from '../../device/documents';
 import type { Region } from '../../domain/region';
 import { reserveExportFile } from '../temporaryFiles';
+
+import type { Html } from './html';
 
 // In points: A4 and US Letter.
 const PAGE_SIZES = {

@@ -1,14 +1,15 @@
+import type { OverallResult } from '../../domain/inspection';
+import { formatDate, joinParts } from '../../i18n/format';
+import { formatAddress, getInspectionName, getRegistrationLabel } from '../../i18n/names';
+import { t } from '../../i18n/translate';
+import { RESULT_TONES } from '../../theme/resultTones';
+
 import { renderChecklist, renderFailedItems } from './checklistSection';
 import { renderClosing } from './closingSection';
 import { html, type Html, type HtmlValue } from './html';
 import { renderField, renderHeader, renderNotice, renderPage, renderText } from './page';
 import type { ReportContent } from './reportContent';
 import { REPORT_STYLES } from './reportStyles';
-import type { OverallResult } from '../../domain/inspection';
-import { formatDate, joinParts } from '../../i18n/format';
-import { formatAddress, getInspectionName, getRegistrationLabel } from '../../i18n/names';
-import { t } from '../../i18n/translate';
-import { RESULT_TONES } from '../../theme/resultTones';
 
 function describeLocation({ inspection, property, unitLabel }: ReportContent): string {
   const area = inspection.isCommonAreaOnly ? t('labels.commonAreas') : null;

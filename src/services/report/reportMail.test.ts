@@ -1,7 +1,8 @@
-import { prepareReportMail } from './reportMail';
 import { buildAttachment, buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
 import { FakeDevice } from '../../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../../dev/seedDevice';
+
+import { prepareReportMail } from './reportMail';
 
 async function prepareMailWithTwoReports() {
   const services = await seedDevice(new FakeDevice(), {

@@ -1,6 +1,3 @@
-import { createReportFile } from './createReportFile';
-import { createMailText } from './mailText';
-import { getInspectionRecord } from './reportContent';
 import type { SharedFile } from '../../device/documents';
 import type { MailDraft } from '../../device/sharing';
 import { reserveUniqueFileName } from '../../domain/fileNames';
@@ -10,6 +7,10 @@ import { getLandlord } from '../../storage/landlordRepository';
 import { listUnits } from '../../storage/unitRepository';
 import { exportAttachment, isAttachmentMissing } from '../attachments';
 import type { Services } from '../services';
+
+import { createReportFile } from './createReportFile';
+import { createMailText } from './mailText';
+import { getInspectionRecord } from './reportContent';
 
 export interface ReportMailRequest {
   /** At least one, all of one property. */

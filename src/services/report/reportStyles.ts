@@ -1,5 +1,6 @@
-import { html } from './html';
 import { lightColors } from '../../theme/colors';
+
+import { html } from './html';
 
 const { border, textSecondary, signatureInk } = lightColors;
 
