@@ -17,5 +17,6 @@ module.exports = {
   ],
   modulePathIgnorePatterns: ['/dist/_expo/'],
   testTimeout: 120_000,
-  workerIdleMemoryLimit: '1500MB',
+  // Screen tests grow a worker's heap, and a large one slows both the tests and the worker's exit.
+  workerIdleMemoryLimit: '700MB',
 };
