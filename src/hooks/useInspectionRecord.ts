@@ -3,7 +3,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 
 import type { InspectionRecord } from '../domain/records';
 import { useServices } from '../providers/servicesContext';
-import { findInspectionRecord } from '../storage/readModels';
+import { findInspectionRecord } from '../storage/inspectionRecord';
 
 const RECORD_KEY = 'inspection';
 

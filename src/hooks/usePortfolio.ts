@@ -10,7 +10,7 @@ import { useCallback, useReducer } from 'react';
 import type { Portfolio } from '../domain/portfolio';
 import { useServices } from '../providers/servicesContext';
 import { useToday } from '../providers/todayContext';
-import { readPortfolio } from '../storage/readModels';
+import { readPortfolio } from '../storage/portfolioReader';
 
 const PORTFOLIO_KEY = 'portfolio';
 

@@ -2,7 +2,7 @@ import { getToday } from '../domain/dates';
 import type { Portfolio } from '../domain/portfolio';
 import { useServices } from '../providers/servicesContext';
 import { insertIntoChain, removeFromChain } from '../services/renewalLinks';
-import { readPortfolio } from '../storage/readModels';
+import { readPortfolio } from '../storage/portfolioReader';
 
 import { useWrite } from './useWrite';
 

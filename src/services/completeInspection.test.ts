@@ -1,7 +1,7 @@
 import { buildInspection, buildProperty } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
-import { readPortfolio } from '../storage/readModels';
+import { readPortfolio } from '../storage/portfolioReader';
 
 import { completeInspection } from './completeInspection';
 

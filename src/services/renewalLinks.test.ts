@@ -6,7 +6,7 @@ import { seedDevice } from '../../dev/seedDevice';
 import { indexById } from '../domain/collections';
 import { readAllRecords } from '../storage/allRecords';
 import { readChain } from '../storage/inspectionRepository';
-import { readPortfolio } from '../storage/readModels';
+import { readPortfolio } from '../storage/portfolioReader';
 
 import { deleteRecord } from './deleteRecord';
 import { insertIntoChain, removeFromChain } from './renewalLinks';

@@ -9,7 +9,7 @@ import {
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { seedDevice } from '../../dev/seedDevice';
 import { readAllRecords } from '../storage/allRecords';
-import { findInspectionRecord } from '../storage/readModels';
+import { findInspectionRecord } from '../storage/inspectionRecord';
 
 import { startInspection, startRenewal } from './startInspection';
 

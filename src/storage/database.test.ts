@@ -7,7 +7,7 @@ import { SCHEMA_VERSION } from '../domain/settings';
 
 import { openDatabase } from './database';
 import { listProperties, saveProperty } from './propertyRepository';
-import { readPortfolio } from './readModels';
+import { readPortfolio } from './portfolioReader';
 
 test('migrates a new database to the schema version that backups state', async () => {
   const { sqlConnection } = new FakeDevice();

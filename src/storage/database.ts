@@ -3,6 +3,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, SqlValue } from '../device/sqlConnection';
 import { TaskQueue } from '../domain/taskQueue';
 
+import { createChangeLog } from './changeLog';
 import { migrateDatabase } from './migrate';
 import { runInTransaction } from './transaction';
 
@@ -21,6 +22,7 @@ export interface Database {
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection);
   await connection.executeSql('PRAGMA journal_mode = WAL', []);
+  await createChangeLog(connection);
 
   // Repositories never call Drizzle's `get()`, which expects a single row from this callback.
   const db = drizzle(

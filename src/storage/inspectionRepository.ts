@@ -35,7 +35,10 @@ function countItemsWithResult(result: ItemResult | null): SQL<number> {
   return sql<number>`count(${checklistItems.inspectionId}) filter (where ${condition})`;
 }
 
-export async function listInspectionSummaries(db: Db): Promise<InspectionSummary[]> {
+export async function listInspectionSummaries(
+  db: Db,
+  condition?: SQL,
+): Promise<InspectionSummary[]> {
   const resultCounts = selectAsJson({
     pass: countItemsWithResult('pass'),
     fail: countItemsWithResult('fail'),
@@ -46,6 +49,7 @@ export async function listInspectionSummaries(db: Db): Promise<InspectionSummary
     .select({ summary: selectAsJson({ ...summaryColumns, resultCounts }) })
     .from(inspections)
     .leftJoin(checklistItems, eq(checklistItems.inspectionId, inspections.id))
+    .where(condition)
     .groupBy(inspections.id);
   return rows.map((row) => row.summary);
 }

@@ -5,7 +5,7 @@ import { seedDevice } from '../../dev/seedDevice';
 import { addDays, addMonths, toLocalTime } from '../../src/domain/dates';
 import { startRenewal } from '../../src/services/startInspection';
 import { updateInspection } from '../../src/storage/inspectionRepository';
-import { readPortfolio } from '../../src/storage/readModels';
+import { readPortfolio } from '../../src/storage/portfolioReader';
 
 const FIRST_DAY = '2027-01-09';
 const LAST_DAY = '2030-01-09';

@@ -6,7 +6,7 @@ import type { InspectionEntry, Portfolio, PropertyEntry } from '../../domain/por
 import { listInspectionDeliveries } from '../../domain/tenantCopies';
 import { listAttachments } from '../../storage/attachmentRepository';
 import { getLandlord } from '../../storage/landlordRepository';
-import { readPortfolio } from '../../storage/readModels';
+import { readPortfolio } from '../../storage/portfolioReader';
 import { isAttachmentMissing } from '../attachments';
 import type { Services } from '../services';
 

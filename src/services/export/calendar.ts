@@ -12,7 +12,7 @@ import type { InspectionEntry } from '../../domain/portfolio';
 import { REMINDER_HOUR, REMINDER_OFFSETS_DAYS } from '../../domain/reminders';
 import { formatAddress, getInspectionName, getTargetName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
-import { readPortfolio } from '../../storage/readModels';
+import { readPortfolio } from '../../storage/portfolioReader';
 import type { Services } from '../services';
 
 import { writeTextExport } from './writeTextExport';

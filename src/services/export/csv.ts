@@ -6,7 +6,7 @@ import { createFileName } from '../../domain/fileNames';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { getInspectionName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
-import { readPortfolio } from '../../storage/readModels';
+import { readPortfolio } from '../../storage/portfolioReader';
 import type { Services } from '../services';
 
 import { writeTextExport } from './writeTextExport';

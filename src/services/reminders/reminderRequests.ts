@@ -4,7 +4,7 @@ import { planReminders } from '../../domain/reminders';
 import { getInspectionName, getTargetName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import type { Db } from '../../storage/database';
-import { readPortfolio } from '../../storage/readModels';
+import { readPortfolio } from '../../storage/portfolioReader';
 
 export interface ReminderRequest {
   inspectionId: string;

@@ -7,7 +7,7 @@ import type { InspectionRecord } from '../../domain/records';
 import type { Db } from '../../storage/database';
 import { readChain } from '../../storage/inspectionRepository';
 import { getLandlord } from '../../storage/landlordRepository';
-import { findInspectionRecord } from '../../storage/readModels';
+import { findInspectionRecord } from '../../storage/inspectionRecord';
 import { getStoredFileUri } from '../../storage/storedFiles';
 import type { Services } from '../services';
 
