@@ -2,7 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/common/Icon';
@@ -15,16 +15,52 @@ import { useTheme } from '../theme/theme';
 import { typography } from '../theme/typography';
 
 import type { TabParams } from './routes';
+import { useMountedTabCount } from './useMountedTabCount';
 
 const TAB_BAR_HEIGHT = 56;
 
+interface TabDefinition {
+  name: keyof TabParams;
+  component: ComponentType;
+  title: string;
+  icon: IconName;
+  focusedIcon: IconName;
+}
+
+const TABS: TabDefinition[] = [
+  {
+    name: 'Dashboard',
+    component: DashboardScreen,
+    title: t('common.tabs.dashboard'),
+    icon: 'view-dashboard-outline',
+    focusedIcon: 'view-dashboard',
+  },
+  {
+    name: 'Properties',
+    component: PropertyListScreen,
+    title: t('common.tabs.properties'),
+    icon: 'home-city-outline',
+    focusedIcon: 'home-city',
+  },
+  {
+    name: 'Inspections',
+    component: InspectionListScreen,
+    title: t('common.tabs.inspections'),
+    icon: 'clipboard-check-outline',
+    focusedIcon: 'clipboard-check',
+  },
+  {
+    name: 'Settings',
+    component: SettingsScreen,
+    title: t('common.tabs.settings'),
+    icon: 'cog-outline',
+    focusedIcon: 'cog',
+  },
+];
+
 const Tabs = createBottomTabNavigator<TabParams>();
 
-function createTabOptions(
-  title: string,
-  focusedIcon: IconName,
-  icon: IconName,
-): BottomTabNavigationOptions {
+function createTabOptions({ title, icon, focusedIcon }: TabDefinition): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
@@ -40,6 +76,7 @@ function createTabOptions(
 export function TabNavigator(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const mountedTabCount = useMountedTabCount(TABS.length);
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -50,34 +87,14 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      <Tabs.Screen
-        name="Dashboard"
-        component={DashboardScreen}
-        options={createTabOptions(
-          t('common.tabs.dashboard'),
-          'view-dashboard',
-          'view-dashboard-outline',
-        )}
-      />
-      <Tabs.Screen
-        name="Properties"
-        component={PropertyListScreen}
-        options={createTabOptions(t('common.tabs.properties'), 'home-city', 'home-city-outline')}
-      />
-      <Tabs.Screen
-        name="Inspections"
-        component={InspectionListScreen}
-        options={createTabOptions(
-          t('common.tabs.inspections'),
-          'clipboard-check',
-          'clipboard-check-outline',
-        )}
-      />
-      <Tabs.Screen
-        name="Settings"
-        component={SettingsScreen}
-        options={createTabOptions(t('common.tabs.settings'), 'cog', 'cog-outline')}
-      />
+      {TABS.map((tab, tabIndex) => (
+        <Tabs.Screen
+          key={tab.name}
+          name={tab.name}
+          component={tab.component}
+          options={{ ...createTabOptions(tab), lazy: tabIndex >= mountedTabCount }}
+        />
+      ))}
     </Tabs.Navigator>
   );
 }

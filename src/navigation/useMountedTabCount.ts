@@ -1,0 +1,17 @@
+import { startTransition, useEffect, useState } from 'react';
+
+const MOUNT_INTERVAL_MS = 400;
+
+/**
+ * Counts from 1 to `tabCount` after launch, so that the tabs mount one at a time in the background
+ * and a tap on one only has to show it. `navigation.preload` would reset a visited tab's params.
+ */
+export function useMountedTabCount(tabCount: number): number {
+  const [count, setCount] = useState(1);
+  useEffect(() => {
+    if (count === tabCount) return;
+    const timer = setTimeout(() => startTransition(() => setCount(count + 1)), MOUNT_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, [count, tabCount]);
+  return count;
+}
