@@ -27,6 +27,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: lightColors.header,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),

@@ -4,5 +4,10 @@
  */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+}
+
+/* On a phone, `aria-hidden` also keeps the focus out of a hidden panel. */
+[aria-hidden='true'][role='tabpanel'] {
+  content-visibility: hidden;
 }

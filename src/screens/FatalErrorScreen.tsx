@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 import { TabHeader } from '../components/common/Header';
 import { LoadError } from '../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../components/common/Screen';
+import { Screen } from '../components/common/Screen';
+import { ScrollContent } from '../components/common/ScrollContent';
 import { t } from '../i18n/translate';
 
 interface FatalErrorScreenProps {

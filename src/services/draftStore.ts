@@ -69,25 +69,25 @@ export class DraftStore {
   /** Saves at once. */
   changeDetails(changes: Partial<InspectionDetails>): void {
     this.setState({ details: { ...this.state.details, ...changes }, status: 'writing' });
-    void this.save();
+    this.scheduleSave(0);
   }
 
   /** Saves at once. */
   changeItems(edit: (items: ChecklistItem[]) => ChecklistItem[]): void {
     this.setState({ items: edit(this.state.items), status: 'writing' });
-    void this.save();
+    this.scheduleSave(0);
   }
 
   /** Saves after a pause. */
   typeDetails(changes: Partial<InspectionDetails>): void {
     this.setState({ details: { ...this.state.details, ...changes }, status: 'typing' });
-    this.scheduleSave();
+    this.scheduleSave(TYPING_DEBOUNCE_MS);
   }
 
   /** Saves after a pause. */
   typeNote(itemId: string, note: string): void {
     this.setState({ items: updateItem(this.state.items, itemId, { note }), status: 'typing' });
-    this.scheduleSave();
+    this.scheduleSave(TYPING_DEBOUNCE_MS);
   }
 
   /** Rejects when the item could not be deleted, and then keeps it. */
@@ -106,6 +106,7 @@ export class DraftStore {
     clearTimeout(this.debounceTimer);
     return this.queue.run(async () => {
       const input = this.state;
+      if (input.status === 'saved') return input.status;
       try {
         await this.writeContent(input);
         this.finishSave(input);
@@ -135,9 +136,10 @@ export class DraftStore {
     this.signedDetails = this.storedContent.details;
   }
 
-  private scheduleSave(): void {
+  /** A delay of 0 lets the frame that shows the change go first. */
+  private scheduleSave(delayMs: number): void {
     clearTimeout(this.debounceTimer);
-    this.debounceTimer = setTimeout(() => void this.save(), TYPING_DEBOUNCE_MS);
+    this.debounceTimer = setTimeout(() => void this.save(), delayMs);
   }
 
   private async writeContent(input: DraftState): Promise<void> {

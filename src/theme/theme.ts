@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -21,8 +21,8 @@ export function useTheme(): Theme {
 export function createThemedStyles<const Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const lightStyles = createStyles(lightColors);
-  const darkStyles = createStyles(darkColors);
+  const lightStyles = StyleSheet.create(createStyles(lightColors));
+  const darkStyles = StyleSheet.create(createStyles(darkColors));
   return function useThemedStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { StyleSheet } from 'react-native';
 
 /** Loaded before the first screen, by family name. */
 export const FONT_SOURCES = {
@@ -14,7 +15,7 @@ export const FONT_SOURCES = {
 };
 
 // Each weight is a family of its own, so no style sets fontWeight.
-export const typography = {
+export const typography = StyleSheet.create({
   count: { fontFamily: 'Inter_800ExtraBold', fontSize: 27, lineHeight: 32 },
   screenTitle: { fontFamily: 'Inter_700Bold', fontSize: 23, lineHeight: 30 },
   title: { fontFamily: 'Inter_700Bold', fontSize: 19, lineHeight: 26 },
@@ -27,7 +28,7 @@ export const typography = {
   secondary: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 12, lineHeight: 16 },
-};
+});
 
 /** Text in headers and other bars grows less than content, to leave the content room. */
 export const MAX_BAR_FONT_SCALE = 1.4;

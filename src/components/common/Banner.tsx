@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
+import { useTintStyles } from '../../theme/colorStyles';
 import { radius, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -18,9 +18,9 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
-  const { tint } = useTheme().colors.tones[tone];
+  const tintStyles = useTintStyles();
   return (
-    <View style={[styles.banner, { backgroundColor: tint }]}>
+    <View style={[styles.banner, tintStyles[tone]]}>
       <View style={styles.content}>
         <Icon name={icon} color={tone} />
         <View style={styles.text}>

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
+import { useContentColorStyles } from '../../theme/colorStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
 import { Icon, type IconName } from './Icon';
-import { getContentColor, Text } from './Text';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ButtonProps {
@@ -38,6 +39,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const colorStyles = useContentColorStyles();
   const shownTone = isDisabled ? 'neutral' : tone;
   const isFilled = variant === 'filled' && !isDisabled;
   const isLink = variant === 'link';
@@ -56,7 +58,7 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={getContentColor(colors, contentColor)} />}
+      {isLoading && <ActivityIndicator aria-hidden color={colorStyles[contentColor].color} />}
       {icon && !isLoading && <Icon name={icon} size={isLink ? 18 : 20} color={contentColor} />}
       <Text
         variant={isLink ? 'action' : 'button'}

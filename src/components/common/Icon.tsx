@@ -2,11 +2,9 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
-import { useTheme } from '../../theme/theme';
-
-import { type ContentColor, getContentColor } from './Text';
+import { type ContentColor, useContentColorStyles } from '../../theme/colorStyles';
 
 export type IconName = MaterialDesignIconsIconName;
 
@@ -17,18 +15,9 @@ interface IconProps {
 }
 
 /** Decorative: the text or label beside an icon carries its meaning. */
-export const Icon = memo(function Icon({
-  name,
-  size = 22,
-  color = 'textSecondary',
-}: IconProps): ReactElement {
-  const { colors } = useTheme();
+export function Icon({ name, size = 22, color = 'textSecondary' }: IconProps): ReactElement {
+  const colorStyles = useContentColorStyles();
   return (
-    <MaterialDesignIcons
-      name={name}
-      size={size}
-      color={getContentColor(colors, color)}
-      aria-hidden
-    />
+    <MaterialDesignIcons name={name} size={size} color={colorStyles[color].color} aria-hidden />
   );
-});
+}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { ContentColor } from '../../theme/colorStyles';
 import { radius } from '../../theme/metrics';
 
 import { Icon, type IconName } from './Icon';
-import type { ContentColor } from './Text';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {

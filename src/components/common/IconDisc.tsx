@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
+import { useTintStyles } from '../../theme/colorStyles';
 import { radius } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 
 import { Icon, type IconName } from './Icon';
 
@@ -14,9 +14,9 @@ interface IconDiscProps {
 }
 
 export function IconDisc({ icon, tone = 'primary', size = 40 }: IconDiscProps): ReactElement {
-  const { tint } = useTheme().colors.tones[tone];
+  const tintStyles = useTintStyles();
   return (
-    <View style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>
+    <View style={[styles.disc, tintStyles[tone], { width: size, height: size }]}>
       <Icon name={icon} size={Math.round(size * 0.52)} color={tone} />
     </View>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
+import { useTintStyles } from '../../theme/colorStyles';
 import { radius, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -18,12 +18,12 @@ interface PillProps {
 
 /** A status as an icon, a word and a color together. */
 export function Pill({ label, tone, icon, accessibilityLabel }: PillProps): ReactElement {
-  const { tint } = useTheme().colors.tones[tone];
+  const tintStyles = useTintStyles();
   return (
     <View
       role={accessibilityLabel === undefined ? undefined : 'img'}
       aria-label={accessibilityLabel}
-      style={[styles.pill, { backgroundColor: tint }]}
+      style={[styles.pill, tintStyles[tone]]}
     >
       <Icon name={icon} size={14} color={tone} />
       <Text variant="badge" color={tone}>

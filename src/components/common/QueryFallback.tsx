@@ -7,7 +7,8 @@ import { t } from '../../i18n/translate';
 
 import { EmptyState } from './EmptyState';
 import { StackHeader } from './Header';
-import { Screen, ScrollContent } from './Screen';
+import { Screen } from './Screen';
+import { ScrollContent } from './ScrollContent';
 import { Skeleton } from './Skeleton';
 
 interface LoadErrorProps {

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
@@ -69,9 +69,6 @@ function ResultButton<Value>({
   );
 }
 
-// With a stable `onChange`, a new value renders only the buttons that change. `memo` drops generics.
-const MemoizedResultButton = memo(ResultButton) as typeof ResultButton;
-
 /** A segmented control of wide buttons. The chosen one fills with its color. */
 export function ResultButtons<Value extends string>({
   label,
@@ -86,7 +83,7 @@ export function ResultButtons<Value extends string>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
-        <MemoizedResultButton
+        <ResultButton
           key={option.value}
           option={option}
           isSelected={option.value === value}

@@ -1,26 +1,16 @@
 import { NavigationContext } from '@react-navigation/native';
-import {
-  createContext,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useContext,
-  useEffect,
-  useState,
-} from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ReportFooterHeightContext } from '../../providers/footerContext';
+import {
+  FooterHeightContext,
+  HasFooterContext,
+  ReportFooterHeightContext,
+} from '../../providers/footerContext';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
-
-const FooterHeightContext = createContext(0);
 
 function useReportFooterHeight(height: number): void {
   // The launch error screen has no navigation.
@@ -39,7 +29,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every screen. Its body is a `ScrollContent` or a list. */
+/** The frame of every screen. Its body is a `ScrollContent`, a `FormContent` or a list. */
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -52,7 +42,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
     <View style={styles.screen}>
       {header}
       <View style={[styles.body, sideInsets]}>
-        <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+        <HasFooterContext value={Boolean(footer)}>
+          <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
+        </HasFooterContext>
       </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
@@ -70,34 +62,9 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   );
 }
 
-interface ScrollContentProps {
-  children: ReactNode;
-  ref?: Ref<KeyboardAwareScrollViewRef>;
-}
-
-/** Stacks its children in a padded column, and keeps the focused input above the keyboard. */
-export function ScrollContent({ children, ref }: ScrollContentProps): ReactElement {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const footerHeight = useContext(FooterHeightContext);
-  const bottomInset = footerHeight > 0 ? 0 : insets.bottom;
-
-  return (
-    <KeyboardAwareScrollView
-      ref={ref}
-      bottomOffset={footerHeight + spacing.xxl}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: bottomInset + spacing.lg }]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
-  content: { ...readableColumn, flexGrow: 1, padding: spacing.lg, gap: spacing.md },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.divider },
   footerContent: {
     ...readableColumn,

@@ -1,5 +1,4 @@
-// Each part of the card is memoized, so that a tap or a keystroke renders only its own part.
-import { memo, type ReactElement, useCallback } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { moveItem, renumberItems, updateItem } from '../../domain/checklistEdits';
@@ -26,18 +25,14 @@ const RESULT_OPTIONS: ResultOption<ItemResult>[] = [
   { value: 'na', label: t('labels.itemResult.na'), tone: 'neutral' },
 ];
 
-interface ItemPartProps {
+interface ItemMenuProps {
   store: DraftStore;
   itemId: string;
   text: string;
+  photoCount: number;
 }
 
-const ItemMenu = memo(function ItemMenu({
-  store,
-  itemId,
-  text,
-  photoCount,
-}: ItemPartProps & { photoCount: number }): ReactElement {
+function ItemMenu({ store, itemId, text, photoCount }: ItemMenuProps): ReactElement {
   const dialogs = useDialogs();
 
   const editItem = useAction(async () => {
@@ -59,28 +54,7 @@ const ItemMenu = memo(function ItemMenu({
       <ItemActionsButton text={text} onPress={editItem.run} />
     </View>
   );
-});
-
-const ItemResultButtons = memo(function ItemResultButtons({
-  store,
-  itemId,
-  text,
-  value,
-}: ItemPartProps & { value: ItemResult | null }): ReactElement {
-  const changeResult = useCallback(
-    (result: ItemResult) => store.changeItems((items) => updateItem(items, itemId, { result })),
-    [store, itemId],
-  );
-  return (
-    <ResultButtons
-      label={text}
-      options={RESULT_OPTIONS}
-      hasEqualWidths
-      value={value}
-      onChange={changeResult}
-    />
-  );
-});
+}
 
 interface ChecklistItemCardProps {
   store: DraftStore;
@@ -92,7 +66,7 @@ interface ChecklistItemCardProps {
   isResultRequired: boolean;
 }
 
-export const ChecklistItemCard = memo(function ChecklistItemCard({
+export function ChecklistItemCard({
   store,
   item,
   index,
@@ -100,25 +74,44 @@ export const ChecklistItemCard = memo(function ChecklistItemCard({
   previousItem,
   isResultRequired,
 }: ChecklistItemCardProps): ReactElement {
-  const { result, note } = item;
-  const partProps = { store, itemId: item.id, text: item.text };
+  const { id: itemId, text, result, note } = item;
+
+  function changeResult(nextResult: ItemResult): void {
+    store.changeItems((items) => updateItem(items, itemId, { result: nextResult }));
+  }
+
   return (
     <Card style={styles.card}>
       <ItemHeading item={item} index={index}>
-        <ItemMenu {...partProps} photoCount={photos?.length ?? 0} />
+        <ItemMenu store={store} itemId={itemId} text={text} photoCount={photos?.length ?? 0} />
       </ItemHeading>
-      <ItemResultButtons {...partProps} value={result} />
+      <ResultButtons
+        label={text}
+        options={RESULT_OPTIONS}
+        hasEqualWidths
+        value={result}
+        onChange={changeResult}
+      />
       {isResultRequired && result === null && (
         <FieldError message={t('editor.errors.resultRequired')} />
       )}
       {previousItem && <PreviousAnswer item={previousItem} />}
-      <ItemEvidence {...partProps} note={note} photos={photos} hasFailed={result === 'fail'} />
+      {/* The key keeps an open note and a photo being saved out of a recycled card. */}
+      <ItemEvidence
+        key={itemId}
+        store={store}
+        itemId={itemId}
+        text={text}
+        note={note}
+        photos={photos}
+        hasFailed={result === 'fail'}
+      />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
+  card: { gap: 10, marginBottom: spacing.md },
   // The touch target overlaps the card's padding.
   menu: { margin: -spacing.sm, marginRight: -spacing.md },
 });

@@ -1,5 +1,4 @@
-import { memo, type ReactElement, useRef, useState } from 'react';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { type ReactElement, useState } from 'react';
 
 import { appendItem } from '../../domain/checklistEdits';
 import { useAction } from '../../hooks/useAction';
@@ -8,19 +7,18 @@ import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 import { useDevice } from '../../providers/servicesContext';
 import { EmptyState } from '../common/EmptyState';
-import { ScrollContent } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 
 import { ChecklistCards, type ChecklistProps } from './ChecklistCards';
 import { ChecklistProgress } from './ChecklistProgress';
 import { requestNewItemText } from './itemDialogs';
 import { ReorderChecklist } from './ReorderChecklist';
 
-export const ChecklistTab = memo(function ChecklistTab(props: ChecklistProps): ReactElement {
+export function ChecklistTab(props: ChecklistProps): ReactElement {
   const { store, attemptNumber } = props;
   const dialogs = useDialogs();
   const { system } = useDevice();
   const isEmpty = useDraftState(store, (state) => state.items.length === 0);
-  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   // A later attempt to complete ends reordering, so that its error can be seen.
   const [reorderingAttemptNumber, setReorderingAttemptNumber] = useState<number | null>(null);
   const isReordering = reorderingAttemptNumber === attemptNumber;
@@ -55,10 +53,8 @@ export const ChecklistTab = memo(function ChecklistTab(props: ChecklistProps): R
       {isReordering ? (
         <ReorderChecklist store={store} />
       ) : (
-        <ScrollContent ref={scrollRef}>
-          <ChecklistCards {...props} scrollRef={scrollRef} onAddItem={addItem.run} />
-        </ScrollContent>
+        <ChecklistCards {...props} onAddItem={addItem.run} />
       )}
     </>
   );
-});
+}

@@ -8,7 +8,7 @@ import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
 import type { DraftStore } from '../../services/draftStore';
 import { Card } from '../common/Card';
-import { ScrollContent } from '../common/Screen';
+import { FormContent } from '../common/ScrollContent';
 import { TextField } from '../common/TextField';
 
 import { DateFields } from './DateFields';
@@ -23,6 +23,7 @@ interface DetailsTabProps extends ExpiryBasis {
   attemptNumber: number;
 }
 
+// Memoized, because the editor renders again after each save of the checklist.
 export const DetailsTab = memo(function DetailsTab({
   store,
   errorField,
@@ -44,7 +45,7 @@ export const DetailsTab = memo(function DetailsTab({
   }
 
   return (
-    <ScrollContent ref={scrollRef}>
+    <FormContent ref={scrollRef}>
       {renderAnchor(['inspectorName', 'inspectorCompany', 'inspectorRegNo'])}
       <Card>
         <InspectorFields
@@ -91,6 +92,6 @@ export const DetailsTab = memo(function DetailsTab({
           onBlur={save}
         />
       </Card>
-    </ScrollContent>
+    </FormContent>
   );
 });

@@ -1,6 +1,7 @@
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import { t } from '../../i18n/translate';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -47,17 +48,32 @@ export function EditorTabBar({ selectedTab, onSelect }: EditorTabBarProps): Reac
   );
 }
 
-/** Mounts on its first visit, and then keeps its state while hidden. */
+/** The area in which the `TabPanel`s lie on top of each other. */
+export function TabPanels({ children }: PropsWithChildren): ReactElement {
+  return <View style={useStyles().panels}>{children}</View>;
+}
+
+/**
+ * A hidden panel mounts in the background after the first frame. It then keeps its state and its
+ * layout, which `display: 'none'` would discard, so that selecting it renders nothing.
+ */
 export function TabPanel({
   isSelected,
   children,
-}: PropsWithChildren<{ isSelected: boolean }>): ReactElement | null {
+}: PropsWithChildren<{ isSelected: boolean }>): ReactElement {
   const styles = useStyles();
-  const [hasBeenSelected, setHasBeenSelected] = useState(isSelected);
-  if (isSelected && !hasBeenSelected) setHasBeenSelected(true);
-
-  if (!hasBeenSelected) return null;
-  return <View style={isSelected ? styles.panel : styles.hidden}>{children}</View>;
+  const isPastFirstFrame = useIsPastFirstFrame();
+  return (
+    // Not collapsable: otherwise a change of opacity would re-parent the content.
+    <View
+      collapsable={false}
+      role="tabpanel"
+      aria-hidden={!isSelected}
+      style={[StyleSheet.absoluteFill, !isSelected && styles.hidden]}
+    >
+      {(isSelected || isPastFirstFrame) && children}
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -72,6 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     height: 2,
     backgroundColor: colors.tones.primary.color,
   },
-  panel: { flex: 1 },
-  hidden: { display: 'none' },
+  panels: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 }));

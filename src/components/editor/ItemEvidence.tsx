@@ -1,4 +1,5 @@
-import { memo, type ReactElement, useState } from 'react';
+import { useLayoutState } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findNoteError } from '../../domain/draftContent';
@@ -11,10 +12,6 @@ import { TextField } from '../common/TextField';
 import { AddPhotoButton } from '../photos/AddPhotoButton';
 import { PhotoStrip } from '../photos/PhotoStrip';
 
-// A keystroke in the note must not render these.
-const MemoizedPhotoStrip = memo(PhotoStrip);
-const MemoizedAddPhotoButton = memo(AddPhotoButton);
-
 interface ItemEvidenceProps {
   store: DraftStore;
   itemId: string;
@@ -26,7 +23,7 @@ interface ItemEvidenceProps {
 }
 
 /** An item's note and photos, or the links that add them. */
-export const ItemEvidence = memo(function ItemEvidence({
+export function ItemEvidence({
   store,
   itemId,
   text,
@@ -34,7 +31,7 @@ export const ItemEvidence = memo(function ItemEvidence({
   photos,
   hasFailed,
 }: ItemEvidenceProps): ReactElement {
-  const [isNoteRequested, setIsNoteRequested] = useState(false);
+  const [isNoteRequested, setIsNoteRequested] = useLayoutState(false);
   const isNoteShown = isNoteRequested || note !== null || hasFailed;
   const photoTarget = { inspectionId: store.inspectionId, itemId };
 
@@ -53,7 +50,7 @@ export const ItemEvidence = memo(function ItemEvidence({
           onBlur={() => void store.save()}
         />
       )}
-      {photos && <MemoizedPhotoStrip {...photoTarget} photos={photos} isReadOnly={false} />}
+      {photos && <PhotoStrip {...photoTarget} photos={photos} isReadOnly={false} />}
       {(!isNoteShown || !photos) && (
         <View style={styles.links}>
           {!isNoteShown && (
@@ -64,12 +61,12 @@ export const ItemEvidence = memo(function ItemEvidence({
               onPress={() => setIsNoteRequested(true)}
             />
           )}
-          {!photos && <MemoizedAddPhotoButton {...photoTarget} />}
+          {!photos && <AddPhotoButton {...photoTarget} />}
         </View>
       )}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   // The touch targets overlap the card's gap and padding.

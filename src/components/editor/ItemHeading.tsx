@@ -2,8 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChecklistItem } from '../../domain/checklistItem';
+import { useTintStyles } from '../../theme/colorStyles';
 import { radius, spacing } from '../../theme/metrics';
-import { useTheme } from '../../theme/theme';
 import { Text } from '../common/Text';
 import { RESULT_APPEARANCES } from '../inspections/appearance';
 
@@ -15,10 +15,10 @@ interface ItemHeadingProps extends PropsWithChildren {
 /** An item's number in the color of its result, its text, and then `children`. */
 export function ItemHeading({ item, index, children }: ItemHeadingProps): ReactElement {
   const { tone } = RESULT_APPEARANCES[item.result ?? 'unanswered'];
-  const { tint } = useTheme().colors.tones[tone];
+  const tintStyles = useTintStyles();
   return (
     <View style={styles.heading}>
-      <View style={[styles.number, { backgroundColor: tint }]}>
+      <View style={[styles.number, tintStyles[tone]]}>
         <Text variant="label" color={tone}>
           {index + 1}
         </Text>

@@ -1,20 +1,20 @@
 // The Checklist and Details tabs of a complete inspection.
-import { memo, type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
 import type { Photo } from '../../domain/photo';
 import type { InspectionRecord } from '../../domain/records';
-import { useIncrementalCount } from '../../hooks/useIncrementalCount';
 import { formatDate } from '../../i18n/format';
 import { getRegistrationLabel } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
+import { CardGap, List } from '../common/List';
 import { Pill } from '../common/Pill';
-import { ScrollContent } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { RESULT_APPEARANCES } from '../inspections/appearance';
 import { PhotoStrip } from '../photos/PhotoStrip';
@@ -38,7 +38,7 @@ interface ReadOnlyItemProps {
   photos: Photo[] | undefined;
 }
 
-const ReadOnlyItem = memo(function ReadOnlyItem({ item, index, photos }: ReadOnlyItemProps) {
+function ReadOnlyItem({ item, index, photos }: ReadOnlyItemProps): ReactElement {
   const result = item.result ?? 'unanswered';
   return (
     <Card>
@@ -51,32 +51,40 @@ const ReadOnlyItem = memo(function ReadOnlyItem({ item, index, photos }: ReadOnl
       )}
     </Card>
   );
-});
+}
 
 export function ReadOnlyChecklist({ record }: { record: InspectionRecord }): ReactElement {
   const { items, photos } = record;
-  const renderedCount = useIncrementalCount(items.length);
-  const photosByItemId = useMemo(() => groupBy(photos, (photo) => photo.itemId), [photos]);
-  return (
-    <ScrollContent>
-      <ReadOnlyBanner />
-      {items.length === 0 && (
+  const photosByItemId = groupBy(photos, (photo) => photo.itemId);
+
+  if (items.length === 0) {
+    return (
+      <ScrollContent>
+        <ReadOnlyBanner />
         <EmptyState
           icon="playlist-remove"
           tone="neutral"
           title={t('editor.emptyChecklist.readOnlyTitle')}
           message={t('editor.emptyChecklist.readOnlyMessage')}
         />
+      </ScrollContent>
+    );
+  }
+  return (
+    <List
+      data={items}
+      keyExtractor={(item) => item.id}
+      ItemSeparatorComponent={CardGap}
+      ListHeaderComponent={
+        <>
+          <ReadOnlyBanner />
+          <CardGap />
+        </>
+      }
+      renderItem={({ item, index }) => (
+        <ReadOnlyItem item={item} index={index} photos={photosByItemId.get(item.id)} />
       )}
-      {items.slice(0, renderedCount).map((item, index) => (
-        <ReadOnlyItem
-          key={item.id}
-          item={item}
-          index={index}
-          photos={photosByItemId.get(item.id)}
-        />
-      ))}
-    </ScrollContent>
+    />
   );
 }
 

@@ -12,13 +12,13 @@ interface ScrollAnchorProps {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
-/** A direct child of `ScrollContent` that takes no space, and scrolls to itself on mount. */
+/** A direct child of `FormContent` that takes no space, and scrolls to itself on mount. */
 export function ScrollAnchor({ scrollRef }: ScrollAnchorProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   const firstLayoutTimeRef = useRef<number | null>(null);
 
   function scrollToAnchor({ nativeEvent }: LayoutChangeEvent): void {
-    firstLayoutTimeRef.current ??= Date.now();
+    if (firstLayoutTimeRef.current === null) firstLayoutTimeRef.current = Date.now();
     if (Date.now() - firstLayoutTimeRef.current > FOLLOW_LAYOUT_MS) return;
     const y = nativeEvent.layout.y - spacing.lg;
     scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });

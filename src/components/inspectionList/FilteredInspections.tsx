@@ -14,7 +14,7 @@ import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { ScrollContent } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 
 import { FilterBar } from './FilterBar';

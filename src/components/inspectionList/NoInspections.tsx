@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { t } from '../../i18n/translate';
 import { EmptyState } from '../common/EmptyState';
-import { ScrollContent } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 
 export function NoInspections({ hasProperties }: { hasProperties: boolean }): ReactElement {
   const navigation = useNavigation();

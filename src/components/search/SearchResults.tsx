@@ -8,7 +8,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { t } from '../../i18n/translate';
 import { EmptyState } from '../common/EmptyState';
 import { GroupedList } from '../common/GroupedList';
-import { ScrollContent } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 
 import { SearchResultRow } from './SearchResultRow';
 

@@ -28,8 +28,7 @@ export function SignaturePad({ drawing, onChange }: SignaturePadProps): ReactEle
 
   function measurePad(event: LayoutChangeEvent): void {
     const { width, height } = event.nativeEvent.layout;
-    // A hidden tab measures zero.
-    if (width > 0 && height > 0) setPadSize({ width, height });
+    setPadSize({ width, height });
   }
 
   return (

@@ -10,7 +10,7 @@ import { useDialogs } from '../../providers/dialogsContext';
 import { setSignature } from '../../services/signature';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { Card } from '../common/Card';
-import { ScrollContent } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 
 import { SavedSignatureCard } from './SavedSignatureCard';
 import { SignatureButtons } from './SignatureButtons';

@@ -7,7 +7,7 @@ import { useDialogs } from '../../providers/dialogsContext';
 import { useDevice } from '../../providers/servicesContext';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { ScrollContent } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
 import { DraggableItemList } from '../editor/DraggableItemList';
 import { ItemActionsButton } from '../editor/ItemActionsButton';

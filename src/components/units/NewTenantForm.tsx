@@ -11,7 +11,8 @@ import { t } from '../../i18n/translate';
 import { useDevice } from '../../providers/servicesContext';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
-import { Screen, ScrollContent } from '../common/Screen';
+import { Screen } from '../common/Screen';
+import { FormContent } from '../common/ScrollContent';
 
 import { TenantFields } from './TenantFields';
 
@@ -46,7 +47,7 @@ export function NewTenantForm({ unit, header, onSaved }: NewTenantFormProps): Re
         <Button label={t('units.newTenant.save')} isLoading={save.isRunning} onPress={save.run} />
       }
     >
-      <ScrollContent>
+      <FormContent>
         {hasTenant(unit) && (
           <Banner
             tone="primary"
@@ -62,7 +63,7 @@ export function NewTenantForm({ unit, header, onSaved }: NewTenantFormProps): Re
         <FormProvider {...form}>
           <TenantFields />
         </FormProvider>
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

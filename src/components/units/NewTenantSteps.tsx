@@ -8,7 +8,8 @@ import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
-import { Screen, ScrollContent } from '../common/Screen';
+import { Screen } from '../common/Screen';
+import { ScrollContent } from '../common/ScrollContent';
 import { Section } from '../common/Section';
 import { TYPE_ICONS } from '../inspections/appearance';
 

@@ -2,7 +2,8 @@ import { type ReactElement, useMemo } from 'react';
 
 import { BackupReminderRow } from '../../components/backup/BackupReminderRow';
 import { QueryFallback } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { CountTiles } from '../../components/dashboard/CountTiles';
 import { DashboardHeader } from '../../components/dashboard/DashboardHeader';
 import { ExpiryChart } from '../../components/dashboard/ExpiryChart';

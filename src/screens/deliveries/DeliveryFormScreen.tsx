@@ -7,7 +7,8 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Button } from '../../components/common/Button';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { FormContent } from '../../components/common/ScrollContent';
 import { DeliveryForm } from '../../components/deliveries/DeliveryForm';
 import type { CalendarDate } from '../../domain/dates';
 import { createDeliveryFormSchema, type DeliveryFields } from '../../domain/delivery';
@@ -90,9 +91,9 @@ function DeliveryEditor({
       }
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
-      <ScrollContent ref={scrollRef}>
+      <FormContent ref={scrollRef}>
         <DeliveryForm control={form.control} units={units} region={inspection.property.region} />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

@@ -9,7 +9,8 @@ import { PredecessorCard } from '../../components/certificate/PredecessorCard';
 import { type NextStep, SaveButtons } from '../../components/certificate/SaveButtons';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { FormContent } from '../../components/common/ScrollContent';
 import { SubjectFields } from '../../components/newInspection/SubjectFields';
 import { TypeChips } from '../../components/newInspection/TypePickers';
 import { useOfferRenewalLink } from '../../components/renewal/useOfferRenewalLink';
@@ -116,7 +117,7 @@ function CertificateForm({ portfolio, preset, predecessor }: CertificateFormProp
         <SaveButtons canAddAnother={!predecessor} isSaving={save.isRunning} onSave={save.run} />
       }
     >
-      <ScrollContent ref={scrollRef}>
+      <FormContent ref={scrollRef}>
         {predecessor ? (
           <PredecessorCard
             predecessor={predecessor}
@@ -139,7 +140,7 @@ function CertificateForm({ portfolio, preset, predecessor }: CertificateFormProp
           basis={{ ...subject, region, previousExpiryDate: predecessor?.expiryDate ?? null }}
           onDatesLayout={(event) => setDatesOffset(event.nativeEvent.layout.y)}
         />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

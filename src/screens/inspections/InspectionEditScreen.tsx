@@ -8,7 +8,12 @@ import { Screen } from '../../components/common/Screen';
 import { ChecklistTab } from '../../components/editor/ChecklistTab';
 import { DetailsTab } from '../../components/editor/DetailsTab';
 import { DraftFooter, ReopenFooter } from '../../components/editor/EditorFooters';
-import { type EditorTab, EditorTabBar, TabPanel } from '../../components/editor/EditorTabs';
+import {
+  type EditorTab,
+  EditorTabBar,
+  TabPanel,
+  TabPanels,
+} from '../../components/editor/EditorTabs';
 import { ReadOnlyChecklist, ReadOnlyDetails } from '../../components/editor/ReadOnlyTabs';
 import { SaveErrorBanner, SaveIndicator } from '../../components/editor/SaveFeedback';
 import { useCompleteInspection } from '../../components/editor/useCompleteInspection';
@@ -41,10 +46,12 @@ function InspectionEditor({ record, neighbors, initialTab }: InspectionEditorPro
   const allowLeaving = useDraftLeaveGuard(store, hasUnsavedStrokes);
 
   // On iOS the back swipe covers the whole screen, and would take the signature's strokes.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: tab !== 'signature' }),
-    [navigation, tab],
-  );
+  const isSigning = tab === 'signature';
+  useEffect(() => {
+    if (!isSigning) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isSigning]);
 
   function selectTab(selectedTab: EditorTab): void {
     Keyboard.dismiss();
@@ -86,37 +93,39 @@ function InspectionEditor({ record, neighbors, initialTab }: InspectionEditorPro
     >
       <EditorTabBar selectedTab={tab} onSelect={selectTab} />
       <SaveErrorBanner store={store} />
-      <TabPanel isSelected={tab === 'checklist'}>
-        {isReadOnly ? (
-          <ReadOnlyChecklist record={record} />
-        ) : (
-          <ChecklistTab
-            store={store}
-            photos={record.photos}
-            previousItems={neighbors.predecessorItems}
-            errorItemId={completionError?.tab === 'checklist' ? completionError.itemId : null}
-            attemptNumber={attemptNumber}
-          />
-        )}
-      </TabPanel>
-      <TabPanel isSelected={tab === 'details'}>
-        {isReadOnly ? (
-          <ReadOnlyDetails record={record} />
-        ) : (
-          <DetailsTab
-            store={store}
-            region={property.region}
-            type={inspection.type}
-            customTypeName={inspection.customTypeName}
-            previousExpiryDate={neighbors.predecessor?.expiryDate ?? null}
-            errorField={completionError?.tab === 'details' ? completionError.field : null}
-            attemptNumber={attemptNumber}
-          />
-        )}
-      </TabPanel>
-      <TabPanel isSelected={tab === 'signature'}>
-        <SignatureTab record={record} onUnsavedChange={setHasUnsavedStrokes} />
-      </TabPanel>
+      <TabPanels>
+        <TabPanel isSelected={tab === 'checklist'}>
+          {isReadOnly ? (
+            <ReadOnlyChecklist record={record} />
+          ) : (
+            <ChecklistTab
+              store={store}
+              photos={record.photos}
+              previousItems={neighbors.predecessorItems}
+              errorItemId={completionError?.tab === 'checklist' ? completionError.itemId : null}
+              attemptNumber={attemptNumber}
+            />
+          )}
+        </TabPanel>
+        <TabPanel isSelected={tab === 'details'}>
+          {isReadOnly ? (
+            <ReadOnlyDetails record={record} />
+          ) : (
+            <DetailsTab
+              store={store}
+              region={property.region}
+              type={inspection.type}
+              customTypeName={inspection.customTypeName}
+              previousExpiryDate={neighbors.predecessor?.expiryDate ?? null}
+              errorField={completionError?.tab === 'details' ? completionError.field : null}
+              attemptNumber={attemptNumber}
+            />
+          )}
+        </TabPanel>
+        <TabPanel isSelected={tab === 'signature'}>
+          <SignatureTab record={record} onUnsavedChange={setHasUnsavedStrokes} />
+        </TabPanel>
+      </TabPanels>
     </Screen>
   );
 }

@@ -10,7 +10,8 @@ import { DateField } from '../../components/common/DateField';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Row } from '../../components/common/Row';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { FormContent } from '../../components/common/ScrollContent';
 import { SubjectFields } from '../../components/newInspection/SubjectFields';
 import { TypeRows } from '../../components/newInspection/TypePickers';
 import { newInspectionFormSchema, type NewInspectionFormValues } from '../../domain/newInspection';
@@ -93,7 +94,7 @@ function NewInspectionForm({ portfolio, preset }: NewInspectionFormProps): React
         <Button label={t('newInspection.start')} isLoading={start.isRunning} onPress={start.run} />
       }
     >
-      <ScrollContent ref={scrollRef}>
+      <FormContent ref={scrollRef}>
         <RowCard>
           <Row
             icon="file-certificate-outline"
@@ -117,7 +118,7 @@ function NewInspectionForm({ portfolio, preset }: NewInspectionFormProps): React
           value={date}
           onChange={changeDate}
         />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 
 import { EmptyState } from '../../components/common/EmptyState';
 import { StackHeader } from '../../components/common/Header';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { t } from '../../i18n/translate';
 
 /** Shown instead of a form that needs a property. */

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { AboutPropertySection } from '../../components/properties/AboutPropertySection';
 import { CoverageMatrix } from '../../components/properties/CoverageMatrix';
 import { NewInspectionButton } from '../../components/properties/NewInspectionButton';

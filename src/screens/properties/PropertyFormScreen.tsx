@@ -6,7 +6,8 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/common/Button';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { FormContent } from '../../components/common/ScrollContent';
 import { PropertyForm } from '../../components/properties/PropertyForm';
 import {
   DEFAULT_REQUIRED_TYPES,
@@ -69,9 +70,9 @@ function PropertyEditor({ property }: { property: Property | null }): ReactEleme
       header={<StackHeader isForm title={title} subtitle={property?.name} />}
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
-      <ScrollContent>
+      <FormContent>
         <PropertyForm form={form} />
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

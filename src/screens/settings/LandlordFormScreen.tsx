@@ -8,7 +8,8 @@ import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { FormContent } from '../../components/common/ScrollContent';
 import { Text } from '../../components/common/Text';
 import { type Landlord, landlordSchema } from '../../domain/landlord';
 import { useAction } from '../../hooks/useAction';
@@ -42,7 +43,7 @@ function LandlordEditor({ landlord }: { landlord: Landlord }): ReactElement {
       header={<StackHeader isForm title={t('settings.landlord.title')} />}
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
-      <ScrollContent>
+      <FormContent>
         <Text color="textSecondary">{t('settings.landlord.intro')}</Text>
         <Card>
           <FormTextField
@@ -76,7 +77,7 @@ function LandlordEditor({ landlord }: { landlord: Landlord }): ReactElement {
             autoCorrect={false}
           />
         </Card>
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { Section } from '../../components/common/Section';
 import { InspectionRows } from '../../components/properties/InspectionRows';
 import { NewInspectionButton } from '../../components/properties/NewInspectionButton';

@@ -8,7 +8,8 @@ import { Card } from '../../components/common/Card';
 import { FormTextField } from '../../components/common/FormTextField';
 import { StackHeader } from '../../components/common/Header';
 import { FallbackScreen } from '../../components/common/QueryFallback';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { FormContent } from '../../components/common/ScrollContent';
 import { TenantFields } from '../../components/units/TenantFields';
 import type { PropertyEntry } from '../../domain/portfolio';
 import {
@@ -59,7 +60,7 @@ function UnitEditor({ title, property, unit }: UnitEditorProps): ReactElement {
       header={<StackHeader isForm title={title} subtitle={property.name} />}
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
-      <ScrollContent>
+      <FormContent>
         <Card>
           <FormTextField
             control={form.control}
@@ -74,7 +75,7 @@ function UnitEditor({ title, property, unit }: UnitEditorProps): ReactElement {
             nameHint={unit && hasTenant(unit) ? t('units.form.tenantChangeHint') : undefined}
           />
         </FormProvider>
-      </ScrollContent>
+      </FormContent>
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 
 import { EmptyState } from '../../components/common/EmptyState';
 import { HeaderButton, StackHeader } from '../../components/common/Header';
-import { Screen, ScrollContent } from '../../components/common/Screen';
+import { Screen } from '../../components/common/Screen';
+import { ScrollContent } from '../../components/common/ScrollContent';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n/translate';
 import type { RootScreenProps } from '../../navigation/routes';
