@@ -6,12 +6,13 @@ import { InspectorInspections } from '../../components/search/InspectorInspectio
 import { SearchHeader } from '../../components/search/SearchHeader';
 import { SearchResults } from '../../components/search/SearchResults';
 import { createSearchIndex, findInspector } from '../../domain/search';
+import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import { usePortfolio } from '../../hooks/usePortfolio';
 
 export function SearchScreen(): ReactElement {
   const query = usePortfolio();
   // The screen opens first, and the index follows while the keyboard slides in.
-  const canBuildIndex = useDeferredValue(true, false);
+  const canBuildIndex = useIsPastFirstFrame();
   const index = useMemo(
     () => query.data && (canBuildIndex ? createSearchIndex(query.data) : []),
     [query.data, canBuildIndex],
