@@ -46,11 +46,28 @@ async function resizeImage(
   return { uri: fileSystem.addCacheFile('jpg', bytes), width, height };
 }
 
+/** `setTimeout` would add 4 ms to each of a chain of calls. */
+function waitForNextTask(): Promise<unknown> {
+  return new Promise((resolve) => {
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = resolve;
+    port2.postMessage(null);
+  });
+}
+
 /** A fake device whose pickers open a file input and whose share sheet downloads. */
 export function createPreviewDevice(): FakeDevice {
   const device = new FakeDevice();
   const { fileSystem } = device;
 
+  // Like expo-sqlite, a statement never completes within the task that started it.
+  device.openSqlConnection = () =>
+    Promise.resolve({
+      async executeSql(sql, params) {
+        await waitForNextTask();
+        return device.sqlConnection.executeSql(sql, params);
+      },
+    });
   device.imagePicker.selectPhotos = async (maxCount) => {
     const files = await openFileInput('image/*', maxCount > 1);
     // The resizer below reads the dimensions from the image itself.
