@@ -17,6 +17,6 @@ module.exports = {
   ],
   modulePathIgnorePatterns: ['/dist/_expo/'],
   testTimeout: 120_000,
-  // Screen tests grow a worker's heap, and a large one slows both the tests and the worker's exit.
+  // Jest warns about a worker that takes over 500 ms to exit, and that time grows with its heap.
   workerIdleMemoryLimit: '700MB',
 };
