@@ -169,6 +169,14 @@ describe('on first launch', () => {
     expect(screen.queryByText('Restore a backup')).toBeNull();
   });
 
+  test('does not suggest another backup', async () => {
+    await restoreOnFirstLaunch();
+
+    await openTab('Dashboard');
+
+    expect(screen.queryByText('Time for a backup')).toBeNull();
+  });
+
   test('completes onboarding', async () => {
     const device = await restoreOnFirstLaunch();
 

@@ -8,6 +8,9 @@ import {
 } from '../../../dev/builders';
 import {
   createCancellingControl,
+  createControl,
+  freezeDate,
+  makeBackup,
   makeBackupBytes,
   readState,
   restoreBytes,
@@ -15,7 +18,11 @@ import {
   zipEntries,
 } from '../../../test/backupActions';
 import { BACKUP_RECORD_FILES, buildBackupRecords } from '../../../test/backupRecords';
+import { readSettings, updateSettings } from '../../storage/settingsStore';
 import { CancellationError } from '../longTask';
+
+import { readBackup } from './readBackup';
+import { restoreBackup } from './restoreBackup';
 
 let fullBytes: Uint8Array;
 let lightBytes: Uint8Array;
@@ -145,3 +152,37 @@ test.each(['Restoring photos and attachments', 'Restoring your records'])(
     expect(await readState(services)).toEqual({ records: createEmptyRecords(), files: {} });
   },
 );
+
+describe('lastFullBackupAt', () => {
+  beforeEach(() => freezeDate('2027-01-09T14:30:05Z'));
+  afterEach(() => jest.useRealTimers());
+
+  async function seedWithEarlierBackup() {
+    const services = await seedServices();
+    await updateSettings(services.device, { lastFullBackupAt: '2026-12-01T09:00:00.000Z' });
+    return services;
+  }
+
+  test.each([
+    ['full', 'the date of that backup', '2027-01-09T14:30:05.000Z'],
+    ['light', 'the value in its settings', '2026-12-01T09:00:00.000Z'],
+  ])('after restoring a picked %s backup is %s', async (kind, _description, expected) => {
+    const bytes = await makeBackupBytes(await seedWithEarlierBackup(), kind);
+    const services = await seedServices({});
+    jest.setSystemTime(new Date('2027-03-01T09:00Z'));
+
+    await restoreBytes(services, bytes);
+
+    expect((await readSettings(services.device)).lastFullBackupAt).toBe(expected);
+  });
+
+  test('after restoring a kept full backup is the value in its settings', async () => {
+    const services = await seedWithEarlierBackup();
+    const { file } = await makeBackup(services);
+    const backup = await readBackup(services.device, file.uri);
+
+    await restoreBackup(services, { backup, control: createControl() });
+
+    expect((await readSettings(services.device)).lastFullBackupAt).toBe('2026-12-01T09:00:00.000Z');
+  });
+});

@@ -49,6 +49,13 @@ async function replaceFilesAndRows(
   }
 }
 
+/** A picked full backup was saved elsewhere. A kept one, in the document directory, may not be. */
+function getRestoredSettings({ fileSystem }: Device, { uri, manifest, data }: Backup): Settings {
+  const isKept = uri.startsWith(fileSystem.documentDirectoryUri);
+  if (isKept || manifest.kind !== 'full') return data.settings;
+  return { ...data.settings, lastFullBackupAt: manifest.createdAt };
+}
+
 /** Never rejects, because the records have been replaced by now. Returns false on failure. */
 async function restoreSettings(device: Device, settings: Settings): Promise<boolean> {
   try {
@@ -71,7 +78,7 @@ export async function restoreBackup(
     withTemporaryDirectory(device, (uri) => replaceFilesAndRows(services, request, uri)),
   );
 
-  const { settings } = request.backup.data;
+  const settings = getRestoredSettings(device, request.backup);
   const areSettingsRestored = await restoreSettings(device, settings);
   // Every launch repeats these two, so a crash here loses nothing.
   const { permission } = await reminders.rebuildReminders();
