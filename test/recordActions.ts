@@ -1,11 +1,11 @@
 // The ways to New Inspection and to the actions of Inspection Detail.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildProperty } from '../dev/builders';
 import type { FakeDevice } from '../dev/fakes/fakeDevice';
 import type { Records } from '../src/domain/records';
 
-import { flushUpdates, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 import { openTab, pressButton, pressElement, tapReminder } from './userActions';
 
 export async function openNewInspection(records: Partial<Records> = {}) {
@@ -25,11 +25,4 @@ export async function openInspectionDetail(records: Partial<Records>, device?: F
 export async function chooseMenuAction(name: string) {
   await pressButton('More actions');
   await pressButton(name);
-}
-
-export async function doublePressButton(name: string) {
-  const button = screen.getByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await flushUpdates();
 }

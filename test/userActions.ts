@@ -16,6 +16,13 @@ export async function pressButton(name: Name) {
   await pressElement(screen.getByRole('button', { name }));
 }
 
+export async function doublePressButton(name: Name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushUpdates();
+}
+
 export async function pressRadio(name: Name) {
   await pressElement(screen.getByRole('radio', { name }));
 }

@@ -5,6 +5,7 @@ import { BACKUP_RECORD_FILES, buildBackupRecords } from '../backupRecords';
 import { confirmRestore, createBackupInSettings } from '../backupScreens';
 import { selectDocument } from '../pickedFiles';
 import { openProperty } from '../propertyActions';
+import { chooseMenuAction } from '../recordActions';
 import { readRecords, renderApp } from '../renderApp';
 import { openTab, pressButton } from '../userActions';
 
@@ -18,8 +19,7 @@ test('check 11: a full backup brings back a deleted property, its photos and its
   selectDocument(device, name, await device.fileSystem.readBytes(uri));
 
   await openProperty();
-  await pressButton('More actions');
-  await pressButton('Delete property');
+  await chooseMenuAction('Delete property');
   await pressButton('Delete');
   expect(await readStoredFiles(device)).toEqual({});
   expect(device.reminderScheduler.pending).toEqual([]);

@@ -4,6 +4,7 @@ import { buildInspection, buildProperty, buildUnit } from '../../dev/builders';
 import { FakeDevice } from '../../dev/fakes/fakeDevice';
 import { getTileCounts } from '../dashboardQueries';
 import { selectEditorTab } from '../editorActions';
+import { chooseMenuAction } from '../recordActions';
 import { launchApp, renderApp } from '../renderApp';
 import { openTab, pickDate, pressButton, pressRadio, tapReminder } from '../userActions';
 
@@ -104,8 +105,7 @@ describe('an expired gas record', () => {
     const device = await renderInspections([expiredRecord, renewal]);
 
     await tapReminder(device, 'gas-b');
-    await pressButton('More actions');
-    await pressButton('Delete');
+    await chooseMenuAction('Delete');
     await pressButton('Delete');
 
     expect(getTileCounts()).toEqual({ overdue: 1, expiringSoon: 0, total: 1 });

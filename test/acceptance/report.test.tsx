@@ -5,18 +5,17 @@ import {
   buildChecklistItem,
   buildInspection,
   buildPhoto,
-  buildProperty,
   buildSignature,
   buildUnit,
 } from '../../dev/builders';
+import { openInspectionDetail } from '../recordActions';
 import { flushUpdates, renderApp } from '../renderApp';
-import { pressButton, tapReminder } from '../userActions';
+import { pressButton } from '../userActions';
 
 const REPORT_NAME = 'Gas safety - Alder House Flat 1 - 2026-06-01.pdf';
 
-async function openInspection() {
-  const device = await renderApp({
-    properties: [buildProperty()],
+function openInspection() {
+  return openInspectionDetail({
     units: [buildUnit({ tenantEmail: 'priya@example.com' })],
     inspections: [
       buildInspection({
@@ -31,8 +30,6 @@ async function openInspection() {
     ],
     photos: [buildPhoto()],
   });
-  await tapReminder(device);
-  return device;
 }
 
 // e2e/report.spec.ts makes the same check on a real PDF.

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeDevice } from '../../../dev/fakes/fakeDevice';
 import { FakeDirectoryExporter } from '../../../dev/fakes/fakeSharing';
@@ -9,8 +9,8 @@ import {
   listKeptFileNames,
   openBackupScreen,
 } from '../../../test/backupScreens';
-import { flushUpdates, renderApp } from '../../../test/renderApp';
-import { openTab, pressButton } from '../../../test/userActions';
+import { renderApp } from '../../../test/renderApp';
+import { doublePressButton, openTab, pressButton } from '../../../test/userActions';
 
 const FILE_NAME = 'certday-full-2027-01-09-120000.certday';
 const SAVED_QUESTION = 'Did you save it off this phone?';
@@ -25,11 +25,8 @@ describe('creating', () => {
   test('makes one backup on a double tap', async () => {
     const device = await renderApp(buildBackupRecords());
     await openBackupScreen();
-    const button = screen.getByRole('button', { name: 'Create backup' });
 
-    fireEvent.press(button);
-    fireEvent.press(button);
-    await flushUpdates();
+    await doublePressButton('Create backup');
 
     expect(await listKeptFileNames(device)).toEqual([FILE_NAME]);
   });

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildDelivery, buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
+import { buildDelivery, buildInspection, buildUnit } from '../../../dev/builders';
+import { openInspectionDetail } from '../../../test/recordActions';
 import { readRecords, renderApp } from '../../../test/renderApp';
-import { pickDate, pressButton, pressRadio, tapReminder } from '../../../test/userActions';
+import { pickDate, pressButton, pressRadio } from '../../../test/userActions';
 
 const FLAT_1 = buildUnit({ tenantName: 'Priya Nair', tenantEmail: 'priya@example.com' });
 const FLAT_2 = buildUnit({
@@ -18,15 +19,12 @@ const DELIVERY = buildDelivery({
   createdAt: '2027-01-05T09:00:00.000Z',
 });
 
-async function openInspection(records = {}) {
-  const device = await renderApp({
-    properties: [buildProperty()],
+function openInspection(records = {}) {
+  return openInspectionDetail({
     units: [FLAT_1],
     inspections: [GAS_CHECK],
     ...records,
   });
-  await tapReminder(device);
-  return device;
 }
 
 async function openDeliveries(records = {}) {

@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { buildInspection, buildUnit } from '../../../dev/builders';
 import { PDF_BYTES, selectDocument } from '../../../test/pickedFiles';
+import { openInspectionDetail, openNewInspection } from '../../../test/recordActions';
+import { readRecords } from '../../../test/renderApp';
 import {
   doublePressButton,
-  openInspectionDetail,
-  openNewInspection,
-} from '../../../test/recordActions';
-import { readRecords } from '../../../test/renderApp';
-import { enterText, pickDate, pressButton, pressRadio } from '../../../test/userActions';
+  enterText,
+  pickDate,
+  pressButton,
+  pressRadio,
+} from '../../../test/userActions';
 
 const EXPIRING_CERTIFICATE = buildInspection({
   inspectionDate: '2026-01-30',

@@ -2,13 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildChecklistItem, buildInspection, buildSignature } from '../../../dev/builders';
 import { FakeDevice } from '../../../dev/fakes/fakeDevice';
-import {
-  chooseMenuAction,
-  doublePressButton,
-  openInspectionDetail,
-} from '../../../test/recordActions';
+import { chooseMenuAction, openInspectionDetail } from '../../../test/recordActions';
 import { readRecords } from '../../../test/renderApp';
-import { confirmDate, pressButton, pressRadio } from '../../../test/userActions';
+import { confirmDate, doublePressButton, pressButton, pressRadio } from '../../../test/userActions';
 import { updateSettings } from '../../storage/settingsStore';
 
 const OVERDUE_GAS = buildInspection({ inspectionDate: '2026-01-05', expiryDate: '2027-01-05' });

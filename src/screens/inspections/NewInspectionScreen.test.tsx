@@ -1,9 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
-import { doublePressButton, openNewInspection } from '../../../test/recordActions';
+import { openNewInspection } from '../../../test/recordActions';
 import { flushUpdates, readRecords, setAppState } from '../../../test/renderApp';
-import { enterText, pickDate, pressButton, pressRadio } from '../../../test/userActions';
+import {
+  doublePressButton,
+  enterText,
+  pickDate,
+  pressButton,
+  pressRadio,
+} from '../../../test/userActions';
 
 const TWO_UNITS = [buildUnit(), buildUnit({ id: 'unit-2', label: 'Flat 2' })];
 const TWO_PROPERTIES = [buildProperty(), buildProperty({ id: 'property-2', name: 'Canal View' })];

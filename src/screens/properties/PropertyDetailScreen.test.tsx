@@ -11,6 +11,7 @@ import {
   createEmptyRecords,
 } from '../../../dev/builders';
 import { openProperty } from '../../../test/propertyActions';
+import { chooseMenuAction } from '../../../test/recordActions';
 import { readRecords, renderApp } from '../../../test/renderApp';
 import { enterText, pressButton } from '../../../test/userActions';
 
@@ -144,8 +145,7 @@ describe('deleting', () => {
       attachments: [buildAttachment({ inspectionId: 'inspection-2' })],
       deliveries: [buildDelivery()],
     });
-    await pressButton('More actions');
-    await pressButton('Delete property');
+    await chooseMenuAction('Delete property');
     return device;
   }
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, readRecords, renderApp } from '../../../test/renderApp';
+import { readRecords, renderApp } from '../../../test/renderApp';
 import {
+  doublePressButton,
   enterText,
   openTab,
   pressButton,
@@ -47,10 +48,7 @@ test('creates one property on a double tap', async () => {
   const device = await openPropertyForm();
   await enterText('Property name', 'Alder House');
 
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushUpdates();
+  await doublePressButton('Save');
 
   expect((await readRecords(device)).properties).toHaveLength(1);
 });

@@ -9,6 +9,7 @@ import {
   buildUnit,
 } from '../../../dev/builders';
 import { openUnit } from '../../../test/propertyActions';
+import { chooseMenuAction } from '../../../test/recordActions';
 import { readRecords, renderApp } from '../../../test/renderApp';
 import { pressButton, pressRadio } from '../../../test/userActions';
 import { AppError } from '../../domain/errors';
@@ -88,8 +89,7 @@ describe('deleting', () => {
         buildDelivery({ id: 'delivery-2', inspectionId: 'inspection-2' }),
       ],
     });
-    await pressButton('More actions');
-    await pressButton('Delete unit');
+    await chooseMenuAction('Delete unit');
     return device;
   }
 

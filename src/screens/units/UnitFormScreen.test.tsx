@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
 import { openProperty, openUnit } from '../../../test/propertyActions';
-import { flushUpdates, readRecords, renderApp } from '../../../test/renderApp';
-import { enterText, pressButton } from '../../../test/userActions';
+import { readRecords, renderApp } from '../../../test/renderApp';
+import { doublePressButton, enterText, pressButton } from '../../../test/userActions';
 
 async function openAddForm(records = {}) {
   const device = await renderApp({ properties: [buildProperty()], ...records });
@@ -59,10 +59,7 @@ describe('adding', () => {
     const device = await openAddForm();
     await enterText('Unit label', 'Flat 1');
 
-    const saveButton = screen.getByRole('button', { name: 'Save' });
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await flushUpdates();
+    await doublePressButton('Save');
 
     expect((await readRecords(device)).units).toHaveLength(1);
   });
