@@ -27,7 +27,7 @@ test('check 10: the CSV has a header row and a row for each of two inspections',
   ]);
 });
 
-test('shares nothing and names the cause when the disk is full', async () => {
+test('explains a full disk', async () => {
   const device = await renderApp(RECORDS);
   await openTab('Settings');
   device.fileSystem.isDiskFull = true;
@@ -35,6 +35,15 @@ test('shares nothing and names the cause when the disk is full', async () => {
   await pressButton(/Export CSV/);
 
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('shares nothing when the disk is full', async () => {
+  const device = await renderApp(RECORDS);
+  await openTab('Settings');
+  device.fileSystem.isDiskFull = true;
+
+  await pressButton(/Export CSV/);
+
   expect(device.shareSheet.sharedFiles).toEqual([]);
 });
 

@@ -55,12 +55,20 @@ test('keeps the photos that fit when the library returns too many', async () => 
   expect(listCacheFileUris(device)).toEqual([]);
 });
 
-test('links to the system settings when camera permission is denied', async () => {
+test('explains a denied camera permission', async () => {
   const device = await openChecklist();
   device.imagePicker.isCameraDenied = true;
 
   await addPhoto('Take a photo');
+
   expect(screen.getByText('Certday can’t use the camera')).toBeOnTheScreen();
+});
+
+test('links to the system settings when camera permission is denied', async () => {
+  const device = await openChecklist();
+  device.imagePicker.isCameraDenied = true;
+  await addPhoto('Take a photo');
+
   await pressButton('Open settings');
 
   expect(device.system.settingsOpenCount).toBe(1);
@@ -75,7 +83,7 @@ test('explains an unreadable image', async () => {
   expect(screen.getByText('That photo can’t be read')).toBeOnTheScreen();
 });
 
-test('explains a full disk and keeps the previous photos', async () => {
+test('explains a full disk', async () => {
   const device = await openChecklist({ photoCount: 1 });
   selectImages(device, 1);
   device.fileSystem.isDiskFull = true;
@@ -83,6 +91,15 @@ test('explains a full disk and keeps the previous photos', async () => {
   await addPhoto('Take a photo');
 
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('keeps the previous photos when the disk is full', async () => {
+  const device = await openChecklist({ photoCount: 1 });
+  selectImages(device, 1);
+  device.fileSystem.isDiskFull = true;
+
+  await addPhoto('Take a photo');
+
   expect(listStoredFileUris(device)).toEqual(['file:///documents/photos/photo-1.jpg']);
 });
 

@@ -56,7 +56,7 @@ test.each([
   expect(listStoredFileUris(device)).toEqual([]);
 });
 
-test('explains a full disk and stores nothing', async () => {
+test('explains a full disk', async () => {
   const device = await openAttachments();
   selectDocument(device, 'scan.pdf');
   device.fileSystem.isDiskFull = true;
@@ -64,6 +64,15 @@ test('explains a full disk and stores nothing', async () => {
   await attachFrom(/Choose a file/);
 
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('stores nothing when the disk is full', async () => {
+  const device = await openAttachments();
+  selectDocument(device, 'scan.pdf');
+  device.fileSystem.isDiskFull = true;
+
+  await attachFrom(/Choose a file/);
+
   expect(listStoredFileUris(device)).toEqual([]);
   expect((await readRecords(device)).attachments).toEqual([]);
 });
@@ -85,12 +94,21 @@ test('shares a copy under the display name', async () => {
   expect(device.shareSheet.sharedFiles).toMatchObject([{ name: 'gas-record.pdf' }]);
 });
 
-test('deletes an attachment and its file after confirmation', async () => {
+test('asks before deleting an attachment', async () => {
+  await openAttachments({ attachmentCount: 1 });
+
+  await pressButton('Actions for gas-record.pdf');
+  await pressButton(/Delete/);
+
+  expect(screen.getByText('Delete gas-record.pdf?')).toBeOnTheScreen();
+});
+
+test('deletes an attachment with its file', async () => {
   const device = await openAttachments({ attachmentCount: 1 });
 
   await pressButton('Actions for gas-record.pdf');
   await pressButton(/Delete/);
-  expect(screen.getByText('Delete gas-record.pdf?')).toBeOnTheScreen();
+
   await pressButton('Delete');
 
   expect(screen.queryByText('gas-record.pdf')).toBeNull();

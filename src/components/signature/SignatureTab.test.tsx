@@ -128,13 +128,22 @@ test('goes back without a question after Save', async () => {
   expect(screen.getByRole('button', { name: 'Edit' })).toBeOnTheScreen();
 });
 
-test('keeps the strokes when the save fails', async () => {
+test('explains a full disk', async () => {
   const device = await openSignatureTab();
   await drawStroke();
   jest.spyOn(device.sqlConnection, 'executeSql').mockRejectedValueOnce(new Error('disk is full'));
 
   await pressButton('Save');
+
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('keeps the strokes when the save fails', async () => {
+  const device = await openSignatureTab();
+  await drawStroke();
+  jest.spyOn(device.sqlConnection, 'executeSql').mockRejectedValueOnce(new Error('disk is full'));
+  await pressButton('Save');
+
   await pressButton('OK');
 
   expect(screen.getByLabelText(UNSAVED_PAD_LABEL)).toBeOnTheScreen();
@@ -162,11 +171,18 @@ test('keeps the saved signature when signing again is cancelled', async () => {
   expect(screen.getByLabelText('Inspector’s signature')).toBeOnTheScreen();
 });
 
-test('removes a saved signature only after confirmation', async () => {
+test('keeps a saved signature until its removal is confirmed', async () => {
   const device = await openSignatureTab({ signature: buildSignature() });
 
   await pressButton('Remove');
+
   expect(await readSignature(device)).not.toBeNull();
+});
+
+test('removes a saved signature after confirmation', async () => {
+  const device = await openSignatureTab({ signature: buildSignature() });
+  await pressButton('Remove');
+
   await pressButton('Remove signature');
 
   expect(await readSignature(device)).toBeNull();

@@ -159,7 +159,7 @@ describe('headline', () => {
     expect(screen.queryByText(/in date|Nothing expires/)).not.toBeOnTheScreen();
   });
 
-  test('counts the tenant copies that are due, and lists them', async () => {
+  test('counts the tenant copies that are due', async () => {
     await renderApp({
       properties: [buildProperty({ requiredTypes: [] })],
       units: [buildUnit({ tenantName: 'Priya Nair' })],
@@ -167,6 +167,15 @@ describe('headline', () => {
     });
 
     expect(screen.getByRole('heading', { name: '1 tenant copy is due' })).toBeOnTheScreen();
+  });
+
+  test('lists the tenant copies that are due', async () => {
+    await renderApp({
+      properties: [buildProperty({ requiredTypes: [] })],
+      units: [buildUnit({ tenantName: 'Priya Nair' })],
+      inspections: [buildInspection({ inspectionDate: '2027-01-04' })],
+    });
+
     expect(screen.getByRole('heading', { name: 'Tenant copies due' })).toBeOnTheScreen();
   });
 

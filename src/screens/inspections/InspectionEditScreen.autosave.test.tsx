@@ -78,12 +78,19 @@ test('keeps a note typed without blur through backgrounding and a restart', asyn
   expect(screen.getByLabelText('Note on Flue')).toHaveDisplayValue('Cracked');
 });
 
-test('shows the error of an invalid note and does not store it', async () => {
-  const device = await typeNote('x'.repeat(5001));
+test('shows the error of an invalid note', async () => {
+  await typeNote('x'.repeat(5001));
 
   await pauseTyping();
 
   expect(screen.getByText('Use 5000 characters or fewer')).toBeOnTheScreen();
+});
+
+test('does not store an invalid note', async () => {
+  const device = await typeNote('x'.repeat(5001));
+
+  await pauseTyping();
+
   expect(await readNote(device)).toBeNull();
 });
 
@@ -113,10 +120,15 @@ test('leaves when the invalid value is discarded', async () => {
   expect(screen.queryByRole('tab', { name: 'Checklist' })).toBeNull();
 });
 
-test('shows a failed save and keeps the input', async () => {
+test('shows a failed save', async () => {
   await failToSaveNote();
 
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('keeps the input after a failed save', async () => {
+  await failToSaveNote();
+
   expect(screen.getByLabelText('Note on Flue')).toHaveDisplayValue('x'.repeat(5000));
 });
 

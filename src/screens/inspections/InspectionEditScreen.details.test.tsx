@@ -82,14 +82,21 @@ test('leaves a typed expiry alone when the inspection date changes', async () =>
   });
 });
 
-test('shows the error of an expiry before the inspection date, and does not store it', async () => {
-  const device = await openDetails();
+test('shows the error of an expiry before the inspection date', async () => {
+  await openDetails();
 
   await pickDate('Expiry date', '2027-01-08');
 
   expect(
     screen.getByText('The expiry date must be later than the inspection date'),
   ).toBeOnTheScreen();
+});
+
+test('does not store an expiry before the inspection date', async () => {
+  const device = await openDetails();
+
+  await pickDate('Expiry date', '2027-01-08');
+
   expect((await readEditedInspection(device)).expiryDate).toBeNull();
 });
 

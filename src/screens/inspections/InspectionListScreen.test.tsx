@@ -63,10 +63,16 @@ test('turns one filter off and keeps the others', async () => {
   expect(screen.getByText('2 of 3')).toBeOnTheScreen();
 });
 
-test('offers to clear filters that match nothing', async () => {
+test('says so when the filters match nothing', async () => {
   await openInspectionList();
   await chooseFilter('Status', 'Failed');
+
   expect(screen.getByText('No matching inspections')).toBeOnTheScreen();
+});
+
+test('clears filters that match nothing', async () => {
+  await openInspectionList();
+  await chooseFilter('Status', 'Failed');
 
   await pressButton('Clear filters');
 

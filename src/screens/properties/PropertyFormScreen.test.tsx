@@ -89,14 +89,24 @@ test('keeps typed text when the user declines to discard it', async () => {
   expect(screen.getByLabelText('Property name')).toHaveDisplayValue('Alder House');
 });
 
-test('keeps the input and names the cause when the disk is full', async () => {
+test('explains a full disk', async () => {
   const device = await openPropertyForm();
   await enterText('Property name', 'Alder House');
   await enterText('Notes', 'x'.repeat(5000));
   await device.sqlConnection.executeSql('PRAGMA max_page_count = 1', []);
 
   await pressButton('Save');
+
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('keeps the input when the disk is full', async () => {
+  const device = await openPropertyForm();
+  await enterText('Property name', 'Alder House');
+  await enterText('Notes', 'x'.repeat(5000));
+  await device.sqlConnection.executeSql('PRAGMA max_page_count = 1', []);
+  await pressButton('Save');
+
   await pressButton('OK');
 
   expect(screen.getByLabelText('Property name')).toHaveDisplayValue('Alder House');

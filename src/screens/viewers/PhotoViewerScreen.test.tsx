@@ -21,14 +21,23 @@ test('moves to the photo whose thumbnail is pressed', async () => {
   expect(screen.getByRole('heading', { name: '3 of 3' })).toBeOnTheScreen();
 });
 
-test('deletes the photo in view and stays open on the others', async () => {
-  const device = await openChecklist({ photoCount: 2 });
+test('stays open on the other photos after a deletion', async () => {
+  await openChecklist({ photoCount: 2 });
   await pressButton('Photo 2 of 2');
 
   await pressButton('Delete photo');
   await pressButton('Delete');
 
   expect(screen.getByRole('heading', { name: '1 of 1' })).toBeOnTheScreen();
+});
+
+test('deletes the photo in view', async () => {
+  const device = await openChecklist({ photoCount: 2 });
+  await pressButton('Photo 2 of 2');
+
+  await pressButton('Delete photo');
+  await pressButton('Delete');
+
   expect(listStoredFileUris(device)).toEqual(['file:///documents/photos/photo-1.jpg']);
 });
 
