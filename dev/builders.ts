@@ -143,9 +143,9 @@ export function buildDelivery(overrides: Partial<Delivery> = {}): Delivery {
   };
 }
 
-/** A looping scrawl with an underline. */
+/** A looping stroke with an underline. */
 export function buildSignature(overrides: Partial<Signature> = {}): Signature {
-  const scrawl = Array.from({ length: 90 }, (_, step) => ({
+  const strokePoints = Array.from({ length: 90 }, (_, step) => ({
     x: Math.round(60 + step * 2.4 + 16 * Math.cos(step * 0.42)),
     y: Math.round(128 - (48 - step * 0.42) * Math.sin(step * 0.42) * Math.cos(step * 0.05)),
   }));
@@ -155,7 +155,7 @@ export function buildSignature(overrides: Partial<Signature> = {}): Signature {
     { x: 275, y: 174 },
   ];
   return {
-    strokes: [scrawl, underline],
+    strokes: [strokePoints, underline],
     canvasWidth: 330,
     canvasHeight: 240,
     signedAt: CREATED_AT,

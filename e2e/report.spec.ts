@@ -21,7 +21,7 @@ const MULTILINGUAL_TEXT =
   'Przewód spalinowy wymaga uszczelnienia, zażółć gęślą jaźń. ' +
   'يجب إعادة فحص فتحة التهوية في المطبخ قبل الشتاء. 厨房通风口被油漆封住，需要在冬季之前清理。 ';
 
-async function printAndRead(page: Page, job: PrintJob) {
+async function printPdfPages(page: Page, job: PrintJob) {
   const bytes = await printPdf(page, job);
   await writeFile(test.info().outputPath('report.pdf'), bytes);
   return readPdfPages(bytes);
@@ -29,7 +29,7 @@ async function printAndRead(page: Page, job: PrintJob) {
 
 function printReport(page: Page, overrides) {
   const html = renderReport(buildReportContent(overrides)).toString();
-  return printAndRead(page, { html, ...A4_PAGE });
+  return printPdfPages(page, { html, ...A4_PAGE });
 }
 
 /** Generates the sample gas report through the screens. It has 3 photos and a signature. */
@@ -38,7 +38,7 @@ async function printSampleReport(page: Page) {
   await tapReminder(page, 'weaver-1-gas-0');
   await pressButton(page, 'Generate PDF');
   const job = await page.waitForFunction(() => window.previewDevice.pdfPrinter.jobs[0]);
-  return printAndRead(page, await job.jsonValue());
+  return printPdfPages(page, await job.jsonValue());
 }
 
 function drawBase64Jpeg(page: Page, size: { width: number; height: number }) {

@@ -28,17 +28,22 @@ const PROPERTIES = [
   }),
 ];
 
-function buildLetUnit(id: string, propertyId: string, label: string, tenantName: string): Unit {
+function buildUnitWithTenant(
+  id: string,
+  propertyId: string,
+  label: string,
+  tenantName: string,
+): Unit {
   const tenantEmail = `${tenantName.toLowerCase().replace(' ', '.')}@example.com`;
   return buildUnit({ id, propertyId, label, tenantName, tenantEmail, tenantPhone: '07700 900123' });
 }
 
-const alder1 = buildLetUnit('alder-1', 'alder', 'Flat 1', 'Priya Nair');
-const alder2 = buildLetUnit('alder-2', 'alder', 'Flat 2', 'Tom Ellis');
+const alder1 = buildUnitWithTenant('alder-1', 'alder', 'Flat 1', 'Priya Nair');
+const alder2 = buildUnitWithTenant('alder-2', 'alder', 'Flat 2', 'Tom Ellis');
 const alder3 = buildUnit({ id: 'alder-3', propertyId: 'alder', label: 'Flat 3' });
-const weaver = buildLetUnit('weaver-1', 'weaver', 'House', 'Hannah Cole');
-const canal1 = buildLetUnit('canal-1', 'canal', 'Apartment 1', 'Jonas Berg');
-const canal2 = buildLetUnit('canal-2', 'canal', 'Apartment 2', 'Amira Said');
+const weaver = buildUnitWithTenant('weaver-1', 'weaver', 'House', 'Hannah Cole');
+const canal1 = buildUnitWithTenant('canal-1', 'canal', 'Apartment 1', 'Jonas Berg');
+const canal2 = buildUnitWithTenant('canal-2', 'canal', 'Apartment 2', 'Amira Said');
 const canal3 = buildUnit({
   id: 'canal-3',
   propertyId: 'canal',

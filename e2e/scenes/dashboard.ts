@@ -29,7 +29,7 @@ async function chooseFilter(page, name: string, choice: string | RegExp) {
 }
 
 // The next four functions run in the page, before launch.
-async function breakDatabase(device) {
+async function dropDeliveriesTable(device) {
   await device.sqlConnection.executeSql('DROP TABLE deliveries', []);
 }
 
@@ -41,7 +41,7 @@ async function deleteEicrs(device) {
   await device.sqlConnection.executeSql(`DELETE FROM inspections WHERE type = 'eicr'`, []);
 }
 
-async function bringEverythingInDate(device) {
+async function clearDashboardWarnings(device) {
   const statements = [
     `DELETE FROM inspections WHERE expiry_date < '2027-03-01' OR state = 'draft'`,
     `DELETE FROM inspections WHERE overall_result = 'fail' OR property_id = 'weaver'`,
@@ -55,14 +55,14 @@ const dashboardScreenScenes: Scene[] = [
   { name: 'dashboard-chart', data: 'sample', isMain: true, open: scrollToChart },
   { name: 'dashboard-empty', data: 'empty', isMain: true },
   { name: 'dashboard-no-inspections', data: 'sample', beforeLaunch: deleteInspections },
-  { name: 'dashboard-in-date', data: 'sample', beforeLaunch: bringEverythingInDate },
+  { name: 'dashboard-in-date', data: 'sample', beforeLaunch: clearDashboardWarnings },
   {
     name: 'dashboard-missing-sheet',
     data: 'sample',
     beforeLaunch: deleteEicrs,
     open: (page) => pressButton(page, /^Alder House.*missing/),
   },
-  { name: 'dashboard-error', data: 'sample', beforeLaunch: breakDatabase },
+  { name: 'dashboard-error', data: 'sample', beforeLaunch: dropDeliveriesTable },
   { name: 'dashboard-long', data: 'long' },
   { name: 'dashboard-large', data: 'large' },
   { name: 'upcoming', data: 'sample', isMain: true, open: openUpcoming },

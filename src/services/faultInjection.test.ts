@@ -78,13 +78,13 @@ beforeAll(async () => {
   otherBackupBytes = await makeBackupBytes(services);
 });
 
-function seedPhone() {
+function seedServicesWithDraft() {
   const inspections = [buildInspection({ unitId: 'unit-1', state: 'draft' })];
   return seedServices({ ...buildBackupRecords(), inspections });
 }
 
 /** A replaced backup may remain beside the newest, so only the newest is compared. */
-async function readPhoneState(services) {
+async function readDeviceState(services) {
   const { fileSystem } = services.device;
   const newestBackupUri = fileSystem.listFileUris('file:///documents/backups').sort().at(-1);
   return {
@@ -106,9 +106,9 @@ async function restartServices(device) {
 }
 
 async function runWithFault(prepareWork, injector: FaultInjector) {
-  const services = await seedPhone();
+  const services = await seedServicesWithDraft();
   const runWork = await prepareWork(services);
-  const oldState = await readPhoneState(services);
+  const oldState = await readDeviceState(services);
   const faultyServices = await openServices(injector.wrapDevice(services.device));
 
   injector.isArmed = true;
@@ -120,8 +120,8 @@ async function runWithFault(prepareWork, injector: FaultInjector) {
     injector.crashed.then(() => ({ outcome: 'crashed' })),
   ]);
 
-  const stateBeforeRestart = await readPhoneState(services);
-  const state = await readPhoneState(await restartServices(services.device));
+  const stateBeforeRestart = await readDeviceState(services);
+  const state = await readDeviceState(await restartServices(services.device));
   return { ...result, oldState, stateBeforeRestart, state };
 }
 

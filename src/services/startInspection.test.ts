@@ -23,7 +23,7 @@ function seedRecords(records) {
   });
 }
 
-async function renewAndRead(records) {
+async function createRenewalDraft(records) {
   const services = await seedRecords(records);
   const draftId = await startRenewal(services, 'inspection-1');
   return services.database.read((db) => findInspectionRecord(db, draftId));
@@ -58,7 +58,9 @@ describe('startRenewal', () => {
       inspectorRegNo: '123',
     };
 
-    const { inspection } = await renewAndRead({ inspections: [buildInspection(copiedFields)] });
+    const { inspection } = await createRenewalDraft({
+      inspections: [buildInspection(copiedFields)],
+    });
 
     expect(inspection).toMatchObject({
       ...copiedFields,
@@ -69,7 +71,7 @@ describe('startRenewal', () => {
   });
 
   test('copies item text, but no results, notes, photos, reference or signature', async () => {
-    const record = await renewAndRead({
+    const record = await createRenewalDraft({
       inspections: [buildInspection({ certificateRef: 'LGSR-1', signature: buildSignature() })],
       checklistItems: [buildChecklistItem({ result: 'fail', note: 'Painted over' })],
       photos: [buildPhoto()],
@@ -83,13 +85,13 @@ describe('startRenewal', () => {
   });
 
   test('uses the template when the predecessor has no items', async () => {
-    const { items } = await renewAndRead({ inspections: [buildInspection()] });
+    const { items } = await createRenewalDraft({ inspections: [buildInspection()] });
 
     expect(items).toHaveLength(16);
   });
 
   test('is not dated before a predecessor with a future date', async () => {
-    const { inspection } = await renewAndRead({
+    const { inspection } = await createRenewalDraft({
       inspections: [buildInspection({ inspectionDate: '2027-02-01' })],
     });
 

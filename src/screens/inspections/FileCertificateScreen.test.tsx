@@ -178,7 +178,7 @@ describe('filing', () => {
 });
 
 describe('beside a current record of the same subject', () => {
-  async function fileBeside(inspectionDate) {
+  async function fileSecondCertificate(inspectionDate) {
     const device = await openCertificateForm({ inspections: [EXPIRING_CERTIFICATE] });
     await pickDate('Inspection date', inspectionDate);
     await enterRequiredFields();
@@ -187,7 +187,7 @@ describe('beside a current record of the same subject', () => {
   }
 
   test('"Replace it" supersedes the earlier record', async () => {
-    const device = await fileBeside('2027-01-08');
+    const device = await fileSecondCertificate('2027-01-08');
 
     await pressButton('Replace it');
 
@@ -195,7 +195,7 @@ describe('beside a current record of the same subject', () => {
   });
 
   test.each(['Keep both', 'Close'])('"%s" leaves both records current', async (buttonName) => {
-    const device = await fileBeside('2027-01-08');
+    const device = await fileSecondCertificate('2027-01-08');
 
     await pressButton(buttonName);
 
@@ -203,7 +203,7 @@ describe('beside a current record of the same subject', () => {
   });
 
   test('an older certificate is offered as history', async () => {
-    await fileBeside('2025-02-01');
+    await fileSecondCertificate('2025-02-01');
 
     await pressButton('Add to history');
 

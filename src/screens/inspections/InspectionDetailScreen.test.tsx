@@ -160,14 +160,14 @@ describe('renewal', () => {
 });
 
 describe('a failed EICR', () => {
-  async function openAndRepairToday() {
+  async function recordRepairToday() {
     const device = await openInspectionDetail({ inspections: [FAILED_EICR] });
     await pressButton('Record repair');
     await pressButton('Today, 9 Jan 2027');
     return device;
   }
 
-  async function openAndRepairOn(date) {
+  async function recordRepairOnDate(date) {
     const device = await openInspectionDetail({ inspections: [FAILED_EICR] });
     await pressButton('Record repair');
     await pressButton('Another day');
@@ -183,14 +183,14 @@ describe('a failed EICR', () => {
   });
 
   test('loses its warning once the repair is recorded', async () => {
-    await openAndRepairToday();
+    await recordRepairToday();
 
     expect(screen.getByText('Fail · Repaired 9 Jan 2027')).toBeOnTheScreen();
     expect(screen.queryByText(/Failed|Repairs due/)).toBeNull();
   });
 
   test('keeps its result and expiry after the repair', async () => {
-    const device = await openAndRepairOn('2027-01-04');
+    const device = await recordRepairOnDate('2027-01-04');
 
     expect(await readInspection(device)).toMatchObject({
       remediatedDate: '2027-01-04',
@@ -200,14 +200,14 @@ describe('a failed EICR', () => {
   });
 
   test('refuses a repair date before the inspection', async () => {
-    const device = await openAndRepairOn('2026-12-19');
+    const device = await recordRepairOnDate('2026-12-19');
 
     expect(screen.getByText('Check the repair date')).toBeOnTheScreen();
     expect((await readInspection(device)).remediatedDate).toBeNull();
   });
 
   test('is failed again when the repair is undone', async () => {
-    await openAndRepairToday();
+    await recordRepairToday();
 
     await chooseMenuAction('Undo repair');
     await pressButton('Undo repair');

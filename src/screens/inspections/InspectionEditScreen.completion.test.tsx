@@ -21,7 +21,7 @@ function renderAnsweredDraft(overrides = {}, results = ['pass', 'pass', 'na']) {
   });
 }
 
-async function readState(device) {
+async function readInspectionState(device) {
   return (await readEditedInspection(device)).state;
 }
 
@@ -44,7 +44,7 @@ test.each([
   await pressButton('Mark complete');
 
   expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(await readState(device)).toBe('draft');
+  expect(await readInspectionState(device)).toBe('draft');
 });
 
 test('ends reordering to show an unanswered item', async () => {
@@ -61,7 +61,7 @@ test('completes a periodic inspection without an expiry', async () => {
 
   await pressButton('Mark complete');
 
-  expect(await readState(device)).toBe('complete');
+  expect(await readInspectionState(device)).toBe('complete');
 });
 
 test('stores text that was still being typed', async () => {
@@ -92,7 +92,7 @@ test('stays a draft when an overall Pass with a failed item is not confirmed', a
   await pressButton('Mark complete');
   await pressButton('Change the result');
 
-  expect(await readState(device)).toBe('draft');
+  expect(await readInspectionState(device)).toBe('draft');
 });
 
 test('completes an overall Pass with a failed item once it is confirmed', async () => {
@@ -101,7 +101,7 @@ test('completes an overall Pass with a failed item once it is confirmed', async 
   await pressButton('Mark complete');
   await pressButton('Complete as Pass');
 
-  expect(await readState(device)).toBe('complete');
+  expect(await readInspectionState(device)).toBe('complete');
 });
 
 test('asks once about unsaved strokes', async () => {

@@ -14,7 +14,7 @@ import {
 const TWO_UNITS = [buildUnit(), buildUnit({ id: 'unit-2', label: 'Flat 2' })];
 const TWO_PROPERTIES = [buildProperty(), buildProperty({ id: 'property-2', name: 'Canal View' })];
 
-async function startAndRead(device) {
+async function submitNewInspection(device) {
   await pressButton('Start inspection');
   return (await readRecords(device)).inspections;
 }
@@ -31,7 +31,7 @@ test('creates a draft with the chosen unit, type and date', async () => {
   await pressRadio('EICR');
   await pickDate('Inspection date', '2027-01-04');
 
-  expect(await startAndRead(device)).toMatchObject([
+  expect(await submitNewInspection(device)).toMatchObject([
     { unitId: 'unit-2', type: 'eicr', inspectionDate: '2027-01-04', state: 'draft' },
   ]);
 });
@@ -67,7 +67,9 @@ test('drops the chosen unit when the property changes', async () => {
 
   await pressRadio('Canal View');
 
-  expect(await startAndRead(device)).toMatchObject([{ propertyId: 'property-2', unitId: null }]);
+  expect(await submitNewInspection(device)).toMatchObject([
+    { propertyId: 'property-2', unitId: null },
+  ]);
 });
 
 test('stores a record of the shared areas only', async () => {
@@ -75,7 +77,9 @@ test('stores a record of the shared areas only', async () => {
 
   await turnOnSharedAreas();
 
-  expect(await startAndRead(device)).toMatchObject([{ unitId: null, isCommonAreaOnly: true }]);
+  expect(await submitNewInspection(device)).toMatchObject([
+    { unitId: null, isCommonAreaOnly: true },
+  ]);
 });
 
 test('drops "Shared areas only" when a unit is chosen', async () => {
@@ -84,7 +88,7 @@ test('drops "Shared areas only" when a unit is chosen', async () => {
 
   await pressRadio('Flat 1');
 
-  expect(await startAndRead(device)).toMatchObject([{ isCommonAreaOnly: false }]);
+  expect(await submitNewInspection(device)).toMatchObject([{ isCommonAreaOnly: false }]);
 });
 
 test('does not offer "Shared areas only" with one unit', async () => {
@@ -114,7 +118,7 @@ test('suggests a custom name that was used before', async () => {
   await pressRadio('Custom');
   await pressRadio('Chimney sweep');
 
-  expect(await startAndRead(device)).toContainEqual(
+  expect(await submitNewInspection(device)).toContainEqual(
     expect.objectContaining({ state: 'draft', customTypeName: 'Chimney sweep' }),
   );
 });
@@ -126,7 +130,7 @@ test('drops the custom name when a standard type is chosen', async () => {
 
   await pressRadio('Gas safety');
 
-  expect(await startAndRead(device)).toMatchObject([{ type: 'gas', customTypeName: null }]);
+  expect(await submitNewInspection(device)).toMatchObject([{ type: 'gas', customTypeName: null }]);
 });
 
 test('leads to Property Form when there is no property', async () => {

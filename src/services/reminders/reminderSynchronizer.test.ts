@@ -9,7 +9,7 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-09T12:00') });
 });
 
-async function setUp(inspections = [buildInspection()]) {
+async function seedInspections(inspections = [buildInspection()]) {
   const device = new FakeDevice();
   const services = await seedDevice(device, {
     properties: [buildProperty()],
@@ -31,7 +31,7 @@ function listPendingInspectionIds(scheduler) {
 }
 
 test('names the type, the target and the days left', async () => {
-  const { scheduler, reminders } = await setUp([buildInspection({ unitId: 'unit-1' })]);
+  const { scheduler, reminders } = await seedInspections([buildInspection({ unitId: 'unit-1' })]);
 
   await reminders.syncReminders();
 
@@ -39,7 +39,7 @@ test('names the type, the target and the days left', async () => {
 });
 
 test('stores the ids of the scheduled reminders', async () => {
-  const { database, reminders } = await setUp();
+  const { database, reminders } = await seedInspections();
 
   await reminders.syncReminders();
 
@@ -48,7 +48,7 @@ test('stores the ids of the scheduled reminders', async () => {
 });
 
 test('keeps the soonest 60 reminders of 40 inspections pending', async () => {
-  const { scheduler, reminders } = await setUp(buildFortyInspections());
+  const { scheduler, reminders } = await seedInspections(buildFortyInspections());
 
   await reminders.syncReminders();
 
@@ -57,7 +57,7 @@ test('keeps the soonest 60 reminders of 40 inspections pending', async () => {
 });
 
 test('adds later reminders as earlier ones fire', async () => {
-  const { scheduler, reminders } = await setUp(buildFortyInspections());
+  const { scheduler, reminders } = await seedInspections(buildFortyInspections());
   await reminders.syncReminders();
 
   jest.setSystemTime(new Date('2027-02-19T12:00'));
@@ -69,7 +69,7 @@ test('adds later reminders as earlier ones fire', async () => {
 });
 
 test('leaves the reminders of unchanged inspections alone', async () => {
-  const { scheduler, database, reminders } = await setUp([
+  const { scheduler, database, reminders } = await seedInspections([
     buildInspection(),
     buildInspection({ id: 'inspection-2', expiryDate: '2027-08-01' }),
   ]);
@@ -83,7 +83,7 @@ test('leaves the reminders of unchanged inspections alone', async () => {
 });
 
 test('replaces every reminder at a cold start', async () => {
-  const { device, scheduler, reminders } = await setUp();
+  const { device, scheduler, reminders } = await seedInspections();
   await reminders.syncReminders();
 
   await (await openServices(device)).reminders.syncReminders();
@@ -92,7 +92,7 @@ test('replaces every reminder at a cold start', async () => {
 });
 
 test('schedules each reminder once when runs overlap', async () => {
-  const { scheduler, reminders } = await setUp();
+  const { scheduler, reminders } = await seedInspections();
 
   await Promise.all([reminders.syncReminders(), reminders.syncReminders()]);
 
@@ -104,7 +104,7 @@ test('schedules each reminder once when runs overlap', async () => {
 });
 
 test('stores no ids while permission is denied', async () => {
-  const { scheduler, database, reminders } = await setUp([
+  const { scheduler, database, reminders } = await seedInspections([
     buildInspection({ reminderIds: ['stale'] }),
   ]);
   scheduler.permission = 'blocked';
@@ -115,14 +115,14 @@ test('stores no ids while permission is denied', async () => {
 });
 
 test('reports a scheduler that throws, and does not reject', async () => {
-  const { scheduler, reminders } = await setUp();
+  const { scheduler, reminders } = await seedInspections();
   scheduler.isFailing = true;
 
   expect(await reminders.syncReminders()).toEqual({ permission: 'granted', hasFailed: true });
 });
 
 test('schedules the reminders although their ids cannot be stored', async () => {
-  const { scheduler, database, reminders } = await setUp();
+  const { scheduler, database, reminders } = await seedInspections();
   jest.spyOn(database, 'write').mockRejectedValue(new Error('database or disk is full'));
 
   await reminders.syncReminders();
