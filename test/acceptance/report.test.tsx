@@ -9,7 +9,7 @@ import {
   buildUnit,
 } from '../../dev/builders';
 import { openInspectionDetail } from '../recordActions';
-import { flushUpdates, renderApp } from '../renderApp';
+import { flushUpdates } from '../renderApp';
 import { pressButton } from '../userActions';
 
 const REPORT_NAME = 'Gas safety - Alder House Flat 1 - 2026-06-01.pdf';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildAttachment, buildInspection, buildUnit } from '../../../dev/builders';
 import { openInspectionDetail } from '../../../test/recordActions';
-import { readRecords, renderApp } from '../../../test/renderApp';
+import { readRecords } from '../../../test/renderApp';
 import { doublePressButton, pressButton } from '../../../test/userActions';
 
 const ROOMS = ['Ada', 'Ben', 'Cy', 'Di'].map((tenantName, roomIndex) =>

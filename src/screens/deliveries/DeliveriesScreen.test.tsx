@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildDelivery, buildInspection, buildUnit } from '../../../dev/builders';
 import { openInspectionDetail } from '../../../test/recordActions';
-import { readRecords, renderApp } from '../../../test/renderApp';
+import { readRecords } from '../../../test/renderApp';
 import { pickDate, pressButton, pressRadio } from '../../../test/userActions';
 
 const FLAT_1 = buildUnit({ tenantName: 'Priya Nair', tenantEmail: 'priya@example.com' });
