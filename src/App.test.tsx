@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildInspection, buildProperty } from '../dev/builders';
 import { FakeDevice } from '../dev/fakes/fakeDevice';
 import { seedDevice } from '../dev/seedDevice';
-import { launchApp, renderApp } from '../test/renderApp';
+import { listStoredFileUris } from '../test/mediaRecords';
+import { advanceTime, launchApp, renderApp } from '../test/renderApp';
 import { openTab, pressButton, tapReminder } from '../test/userActions';
 
 const RECORDS = {
@@ -51,6 +52,35 @@ describe('when the launch fails', () => {
     await launchApp(device);
 
     expect(device.system.isSplashScreenVisible).toBe(false);
+  });
+});
+
+describe('an orphan file', () => {
+  const ORPHAN_URI = 'file:///documents/photos/orphan.jpg';
+
+  async function launchWithOrphanFile() {
+    const device = await createSeededDevice();
+    await device.fileSystem.createDirectory('file:///documents/photos');
+    await device.fileSystem.writeText(ORPHAN_URI, 'content');
+    await launchApp(device);
+    return device;
+  }
+
+  test('is deleted after the launch', async () => {
+    const device = await launchWithOrphanFile();
+
+    await advanceTime(2000);
+
+    expect(listStoredFileUris(device)).toEqual([]);
+  });
+
+  test('stays when the app is unmounted before the cleanup', async () => {
+    const device = await launchWithOrphanFile();
+
+    screen.unmount();
+    await advanceTime(2000);
+
+    expect(listStoredFileUris(device)).toEqual([ORPHAN_URI]);
   });
 });
 

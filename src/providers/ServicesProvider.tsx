@@ -20,10 +20,13 @@ interface Runtime {
   queryClient: QueryClient;
 }
 
-async function createRuntime(device: Device): Promise<Runtime> {
+async function createRuntime(
+  device: Device,
+  scheduleCleanup: (task: () => void) => void,
+): Promise<Runtime> {
   const queryClient = createQueryClient();
   const [services] = await Promise.all([
-    launchServices(device, (task) => setTimeout(task, CLEANUP_DELAY_MS)),
+    launchServices(device, scheduleCleanup),
     loadFonts(FONT_SOURCES),
     preloadPreferences(queryClient, device),
   ]);
@@ -39,9 +42,15 @@ export function ServicesProvider({
   const [runtime, setRuntime] = useState<Runtime | null>(null);
 
   useEffect(() => {
-    createRuntime(device)
+    let cleanupTimer: ReturnType<typeof setTimeout> | undefined;
+    function scheduleCleanup(task: () => void): void {
+      cleanupTimer = setTimeout(task, CLEANUP_DELAY_MS);
+    }
+
+    createRuntime(device, scheduleCleanup)
       .then(setRuntime, showBoundary)
       .finally(() => device.system.hideSplashScreen());
+    return () => clearTimeout(cleanupTimer);
   }, [device, showBoundary]);
 
   if (!runtime) return null;
