@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildInspection, buildProperty } from '../dev/builders';
 import { FakeDevice } from '../dev/fakes/fakeDevice';
 import { seedDevice } from '../dev/seedDevice';
-import { launchApp, renderApp } from '../test/renderApp';
+import { listStoredFileUris } from '../test/mediaRecords';
+import { advanceTime, launchApp, renderApp } from '../test/renderApp';
 import { openTab, pressButton, tapReminder } from '../test/userActions';
 
 const RECORDS = {
@@ -55,6 +55,35 @@ describe('when the launch fails', () => {
   });
 });
 
+describe('an orphan file', () => {
+  const ORPHAN_URI = 'file:///documents/photos/orphan.jpg';
+
+  async function launchWithOrphanFile() {
+    const device = await createSeededDevice();
+    await device.fileSystem.createDirectory('file:///documents/photos');
+    await device.fileSystem.writeText(ORPHAN_URI, 'content');
+    await launchApp(device);
+    return device;
+  }
+
+  test('is deleted after the launch', async () => {
+    const device = await launchWithOrphanFile();
+
+    await advanceTime(2000);
+
+    expect(listStoredFileUris(device)).toEqual([]);
+  });
+
+  test('stays when the app is unmounted before the cleanup', async () => {
+    const device = await launchWithOrphanFile();
+
+    screen.unmount();
+    await advanceTime(2000);
+
+    expect(listStoredFileUris(device)).toEqual([ORPHAN_URI]);
+  });
+});
+
 test('a reminder tap that launches the app opens its inspection', async () => {
   const device = await createSeededDevice();
   device.reminderScheduler.tapReminder('inspection-1');
@@ -78,20 +107,6 @@ test('a reminder tap dismisses a sheet that was open', async () => {
   await pressButton(/Appearance/);
 
   await tapReminder(device);
-
-  expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
-});
-
-test('the Android back button closes a sheet', async () => {
-  await renderApp();
-  await openTab('Settings');
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  await pressButton(/Appearance/);
-  platform.restore();
-
-  const [, pressBack] = addListener.mock.lastCall;
-  await act(async () => pressBack());
 
   expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
 });

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { flushUpdates, readRecords, renderApp } from '../../../test/renderApp';
+import { readRecords, renderApp } from '../../../test/renderApp';
 import {
+  doublePressButton,
   enterText,
   openTab,
   pressButton,
@@ -47,10 +48,7 @@ test('creates one property on a double tap', async () => {
   const device = await openPropertyForm();
   await enterText('Property name', 'Alder House');
 
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await flushUpdates();
+  await doublePressButton('Save');
 
   expect((await readRecords(device)).properties).toHaveLength(1);
 });
@@ -91,14 +89,24 @@ test('keeps typed text when the user declines to discard it', async () => {
   expect(screen.getByLabelText('Property name')).toHaveDisplayValue('Alder House');
 });
 
-test('keeps the input and names the cause when the disk is full', async () => {
+test('explains a full disk', async () => {
   const device = await openPropertyForm();
   await enterText('Property name', 'Alder House');
   await enterText('Notes', 'x'.repeat(5000));
   await device.sqlConnection.executeSql('PRAGMA max_page_count = 1', []);
 
   await pressButton('Save');
+
   expect(screen.getByText('Your phone’s storage is full')).toBeOnTheScreen();
+});
+
+test('keeps the input when the disk is full', async () => {
+  const device = await openPropertyForm();
+  await enterText('Property name', 'Alder House');
+  await enterText('Notes', 'x'.repeat(5000));
+  await device.sqlConnection.executeSql('PRAGMA max_page_count = 1', []);
+  await pressButton('Save');
+
   await pressButton('OK');
 
   expect(screen.getByLabelText('Property name')).toHaveDisplayValue('Alder House');
