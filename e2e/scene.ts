@@ -11,7 +11,22 @@ export interface Scene extends PreviewOptions {
   open?: (page: Page) => Promise<void>;
 }
 
-const ANIMATION_TIME_MS = 700;
+const ANIMATION_TIME_MS = 500;
+
+/** Runs in the page. On a busy machine, a snackbar can start to fade in late. */
+function waitForStableDom() {
+  const stablePeriodMs = 250;
+  // A progress bar never stops changing.
+  const timeoutMs = 2000;
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, stablePeriodMs);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, stablePeriodMs);
+    }).observe(document.body, { subtree: true, childList: true, attributes: true });
+    setTimeout(resolve, timeoutMs);
+  });
+}
 
 export async function openScene(page: Page, scene: Scene) {
   await openPreview(page, scene);
@@ -19,4 +34,5 @@ export async function openScene(page: Page, scene: Scene) {
   // Removes the hover state, which a phone does not have.
   await page.mouse.move(0, 0);
   await page.waitForTimeout(ANIMATION_TIME_MS);
+  await page.evaluate(waitForStableDom);
 }
