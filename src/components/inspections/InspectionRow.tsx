@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
+import type { CalendarDate } from '../../domain/dates';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { describeDaysLeft, describeInspection } from '../../i18n/describeInspection';
 import { getInspectionName, getTargetName } from '../../i18n/names';
 import { useToday } from '../../providers/todayContext';
-import { Row } from '../common/Row';
+import { Row, type RowContentProps } from '../common/Row';
 
 import { TYPE_ICONS } from './appearance';
 import { StatusPill } from './StatusPill';
@@ -20,15 +21,10 @@ interface InspectionRowProps {
   detail?: string;
 }
 
-/** Opens Inspection Detail. */
-export const InspectionRow = memo(function InspectionRow({
-  inspection,
-  isTargetHidden = false,
-  hasCountdown = false,
-  detail,
-}: InspectionRowProps): ReactElement {
-  const navigation = useNavigation();
-  const today = useToday();
+export function getInspectionRowContent(
+  { inspection, isTargetHidden = false, hasCountdown = false, detail }: InspectionRowProps,
+  today: CalendarDate,
+): RowContentProps {
   const { status, expiryDate } = inspection;
   const hasDateWarning = status === 'overdue' || status === 'expiring';
   const countdown =
@@ -36,17 +32,27 @@ export const InspectionRow = memo(function InspectionRow({
       ? describeDaysLeft(expiryDate, today)
       : undefined;
 
+  return {
+    icon: TYPE_ICONS[inspection.type],
+    title: getInspectionName(inspection, inspection.property.region),
+    subtitle: [
+      isTargetHidden ? null : getTargetName(inspection),
+      countdown === undefined ? describeInspection(inspection, today) : null,
+      detail ?? null,
+    ],
+    badge: <StatusPill status={status} label={countdown} />,
+  };
+}
+
+/** Opens Inspection Detail. */
+export function InspectionRow(props: InspectionRowProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const inspectionId = props.inspection.id;
   return (
     <Row
-      icon={TYPE_ICONS[inspection.type]}
-      title={getInspectionName(inspection, inspection.property.region)}
-      subtitle={[
-        isTargetHidden ? null : getTargetName(inspection),
-        countdown === undefined ? describeInspection(inspection, today) : null,
-        detail ?? null,
-      ]}
-      badge={<StatusPill status={status} label={countdown} />}
-      onPress={() => navigation.navigate('InspectionDetail', { inspectionId: inspection.id })}
+      {...getInspectionRowContent(props, today)}
+      onPress={() => navigation.navigate('InspectionDetail', { inspectionId })}
     />
   );
-});
+}

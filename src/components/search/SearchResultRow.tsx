@@ -6,16 +6,19 @@ import type { SearchResult } from '../../domain/search';
 import { joinParts } from '../../i18n/format';
 import { formatAddress, getTargetName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
+import { useToday } from '../../providers/todayContext';
 import { Row } from '../common/Row';
-import { InspectionRow } from '../inspections/InspectionRow';
+import { getInspectionRowContent } from '../inspections/InspectionRow';
 
 interface SearchResultRowProps {
   result: SearchResult;
   onSelectInspector: (inspectorId: string) => void;
 }
 
+/** Every kind is a `Row`, so that the list can recycle a row for a result of another kind. */
 export function SearchResultRow({ result, onSelectInspector }: SearchResultRowProps): ReactElement {
   const navigation = useNavigation();
+  const today = useToday();
   switch (result.kind) {
     case 'property':
       return (
@@ -38,7 +41,12 @@ export function SearchResultRow({ result, onSelectInspector }: SearchResultRowPr
     case 'inspection': {
       const { inspectorName, inspectorCompany, certificateRef } = result.inspection;
       const detail = joinParts([inspectorCompany ?? inspectorName, certificateRef]);
-      return <InspectionRow inspection={result.inspection} detail={detail} />;
+      return (
+        <Row
+          {...getInspectionRowContent({ inspection: result.inspection, detail }, today)}
+          onPress={() => navigation.navigate('InspectionDetail', { inspectionId: result.id })}
+        />
+      );
     }
     case 'inspector': {
       const { name, company, inspections } = result.inspector;
