@@ -4,6 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
   type SetStateAction,
+  startTransition,
   useMemo,
   useState,
 } from 'react';
@@ -83,7 +84,8 @@ export function DialogProvider({ children }: PropsWithChildren): ReactElement {
 
   const dialogs = useMemo(() => {
     function showNotice(message: string, action?: SnackbarAction): void {
-      setSnackbar({ id: system.createId(), message, action });
+      // The change that the notice reports is shown first.
+      startTransition(() => setSnackbar({ id: system.createId(), message, action }));
     }
     return createDialogs(
       {

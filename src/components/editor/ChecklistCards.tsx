@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { indexNotableItems } from '../../domain/checklistEdits';
 import type { ChecklistItem } from '../../domain/checklistItem';
-import { groupBy } from '../../domain/collections';
+import { groupBy, listIndexes } from '../../domain/collections';
 import type { Photo } from '../../domain/photo';
 import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
@@ -26,6 +26,7 @@ interface ChecklistCardsProps extends ChecklistProps {
   onAddItem: () => void;
 }
 
+/** The list holds only indexes, so that a tap or a keystroke renders one card and not the list. */
 export function ChecklistCards({
   store,
   photos,
@@ -34,25 +35,26 @@ export function ChecklistCards({
   attemptNumber,
   onAddItem,
 }: ChecklistCardsProps): ReactElement {
-  const items = useDraftState(store, (state) => state.items);
+  const itemCount = useDraftState(store, ({ items }) => items.length);
+  const errorIndex = useDraftState(store, ({ items }) =>
+    items.findIndex(({ id }) => id === errorItemId),
+  );
   const photosByItemId = groupBy(photos, (photo) => photo.itemId);
   const previousItemsByText = indexNotableItems(previousItems);
-  const errorIndex = items.findIndex(({ id }) => id === errorItemId);
 
   return (
     <List
       hasInputs
-      data={items}
-      keyExtractor={(item) => item.id}
+      data={listIndexes(itemCount)}
+      keyExtractor={String}
       scrollTarget={errorIndex < 0 ? undefined : { index: errorIndex, requestId: attemptNumber }}
-      renderItem={({ item, index }) => (
+      renderItem={({ index }) => (
         <ChecklistItemCard
           store={store}
-          item={item}
           index={index}
-          photos={photosByItemId.get(item.id)}
-          previousItem={previousItemsByText.get(item.text)}
-          isResultRequired={item.id === errorItemId}
+          photosByItemId={photosByItemId}
+          previousItemsByText={previousItemsByText}
+          isResultRequired={index === errorIndex}
         />
       )}
       ListFooterComponent={

@@ -5,6 +5,7 @@ import { moveItem, renumberItems, updateItem } from '../../domain/checklistEdits
 import type { ChecklistItem, ItemResult } from '../../domain/checklistItem';
 import type { Photo } from '../../domain/photo';
 import { useAction } from '../../hooks/useAction';
+import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 import type { DraftStore } from '../../services/draftStore';
@@ -58,23 +59,27 @@ function ItemMenu({ store, itemId, text, photoCount }: ItemMenuProps): ReactElem
 
 interface ChecklistItemCardProps {
   store: DraftStore;
-  item: ChecklistItem;
   index: number;
-  photos: Photo[] | undefined;
-  previousItem: ChecklistItem | undefined;
+  photosByItemId: ReadonlyMap<string, Photo[]>;
+  previousItemsByText: ReadonlyMap<string, ChecklistItem>;
   /** True for the item at which "Mark complete" stopped. */
   isResultRequired: boolean;
 }
 
 export function ChecklistItemCard({
   store,
-  item,
   index,
-  photos,
-  previousItem,
+  photosByItemId,
+  previousItemsByText,
   isResultRequired,
-}: ChecklistItemCardProps): ReactElement {
+}: ChecklistItemCardProps): ReactElement | null {
+  const item = useDraftState(store, ({ items }) => items[index]);
+  // After a deletion, the last card can render before the list drops it.
+  if (!item) return null;
+
   const { id: itemId, text, result, note } = item;
+  const photos = photosByItemId.get(itemId);
+  const previousItem = previousItemsByText.get(text);
 
   function changeResult(nextResult: ItemResult): void {
     store.changeItems((items) => updateItem(items, itemId, { result: nextResult }));
@@ -82,7 +87,7 @@ export function ChecklistItemCard({
 
   return (
     <Card style={styles.card}>
-      <ItemHeading item={item} index={index}>
+      <ItemHeading index={index} text={text} result={result}>
         <ItemMenu store={store} itemId={itemId} text={text} photoCount={photos?.length ?? 0} />
       </ItemHeading>
       <ResultButtons

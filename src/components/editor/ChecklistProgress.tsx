@@ -1,12 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { replaceResults } from '../../domain/checklistEdits';
 import type { ItemResult } from '../../domain/checklistItem';
+import { listIndexes } from '../../domain/collections';
 import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
-import type { DraftStore } from '../../services/draftStore';
+import type { DraftState, DraftStore } from '../../services/draftStore';
 import { radius, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
@@ -15,10 +16,32 @@ import { Text } from '../common/Text';
 
 const MAX_SPACED_CELLS = 30;
 
-const ProgressCell = memo(function ProgressCell({ result }: { result: ItemResult | null }) {
+function ProgressCell({ store, index }: { store: DraftStore; index: number }): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.cell, result !== null && styles[result]]} />;
-});
+  const result = useDraftState(store, ({ items }) => items[index]?.result);
+  return <View style={[styles.cell, result && styles[result]]} />;
+}
+
+function ProgressStrip({
+  store,
+  itemCount,
+}: {
+  store: DraftStore;
+  itemCount: number;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.strip, itemCount > MAX_SPACED_CELLS && styles.dense]}>
+      {listIndexes(itemCount).map((index) => (
+        <ProgressCell key={index} store={store} index={index} />
+      ))}
+    </View>
+  );
+}
+
+function listUnansweredIds({ items }: DraftState): string[] {
+  return items.filter(({ result }) => result === null).map(({ id }) => id);
+}
 
 interface ChecklistProgressProps {
   store: DraftStore;
@@ -34,17 +57,18 @@ export function ChecklistProgress({
 }: ChecklistProgressProps): ReactElement {
   const styles = useStyles();
   const dialogs = useDialogs();
-  const items = useDraftState(store, (state) => state.items);
-  const unansweredIds = new Set(items.filter(({ result }) => result === null).map(({ id }) => id));
-  const answeredCount = items.length - unansweredIds.size;
-
-  function changeResults(from: ItemResult | null, to: ItemResult | null): void {
-    store.changeItems((current) => replaceResults(current, unansweredIds, { from, to }));
-  }
+  const itemCount = useDraftState(store, ({ items }) => items.length);
+  const unansweredCount = useDraftState(store, (state) => listUnansweredIds(state).length);
+  const answeredCount = itemCount - unansweredCount;
 
   function passUnansweredItems(): void {
+    const itemIds = new Set(listUnansweredIds(store.getState()));
+    function changeResults(from: ItemResult | null, to: ItemResult | null): void {
+      store.changeItems((items) => replaceResults(items, itemIds, { from, to }));
+    }
+
     changeResults(null, 'pass');
-    dialogs.showSuccess(t('editor.passedTheRest', { count: unansweredIds.size }), {
+    dialogs.showSuccess(t('editor.passedTheRest', { count: itemIds.size }), {
       label: t('common.undo'),
       onPress: () => changeResults('pass', null),
     });
@@ -55,9 +79,9 @@ export function ChecklistProgress({
       <View style={styles.content}>
         <View style={styles.summary}>
           <Text variant="action" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.count}>
-            {t('labels.checkedCount', { answeredCount, itemCount: items.length })}
+            {t('labels.checkedCount', { answeredCount, itemCount })}
           </Text>
-          {unansweredIds.size > 0 && !isReordering && (
+          {unansweredCount > 0 && !isReordering && (
             <Button
               variant="link"
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -65,7 +89,7 @@ export function ChecklistProgress({
               onPress={passUnansweredItems}
             />
           )}
-          {items.length > 1 && (
+          {itemCount > 1 && (
             <Button
               variant="link"
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -74,11 +98,7 @@ export function ChecklistProgress({
             />
           )}
         </View>
-        <View aria-hidden style={[styles.strip, items.length > MAX_SPACED_CELLS && styles.dense]}>
-          {items.map(({ id, result }) => (
-            <ProgressCell key={id} result={result} />
-          ))}
-        </View>
+        <ProgressStrip store={store} itemCount={itemCount} />
       </View>
     </View>
   );

@@ -1,5 +1,4 @@
-import { useLayoutState } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findNoteError } from '../../domain/draftContent';
@@ -31,7 +30,7 @@ export function ItemEvidence({
   photos,
   hasFailed,
 }: ItemEvidenceProps): ReactElement {
-  const [isNoteRequested, setIsNoteRequested] = useLayoutState(false);
+  const [isNoteRequested, setIsNoteRequested] = useState(false);
   const isNoteShown = isNoteRequested || note !== null || hasFailed;
   const photoTarget = { inspectionId: store.inspectionId, itemId };
 

@@ -1,20 +1,21 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ChecklistItem } from '../../domain/checklistItem';
+import type { ItemResult } from '../../domain/checklistItem';
 import { useTintStyles } from '../../theme/colorStyles';
 import { radius, spacing } from '../../theme/metrics';
 import { Text } from '../common/Text';
 import { RESULT_APPEARANCES } from '../inspections/appearance';
 
 interface ItemHeadingProps extends PropsWithChildren {
-  item: ChecklistItem;
   index: number;
+  text: string;
+  result: ItemResult | null;
 }
 
 /** An item's number in the color of its result, its text, and then `children`. */
-export function ItemHeading({ item, index, children }: ItemHeadingProps): ReactElement {
-  const { tone } = RESULT_APPEARANCES[item.result ?? 'unanswered'];
+export function ItemHeading({ index, text, result, children }: ItemHeadingProps): ReactElement {
+  const { tone } = RESULT_APPEARANCES[result ?? 'unanswered'];
   const tintStyles = useTintStyles();
   return (
     <View style={styles.heading}>
@@ -24,7 +25,7 @@ export function ItemHeading({ item, index, children }: ItemHeadingProps): ReactE
         </Text>
       </View>
       <Text variant="rowTitle" role="heading" style={styles.text}>
-        {item.text}
+        {text}
       </Text>
       {children}
     </View>

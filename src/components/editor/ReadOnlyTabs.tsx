@@ -42,7 +42,7 @@ function ReadOnlyItem({ item, index, photos }: ReadOnlyItemProps): ReactElement 
   const result = item.result ?? 'unanswered';
   return (
     <Card>
-      <ItemHeading item={item} index={index}>
+      <ItemHeading index={index} text={item.text} result={item.result}>
         <Pill {...RESULT_APPEARANCES[result]} label={t(`labels.itemResult.${result}`)} />
       </ItemHeading>
       {item.note !== null && <Text color="textSecondary">{item.note}</Text>}
