@@ -1,11 +1,11 @@
-import type { ChecklistItem } from '../../domain/checklistItem';
+import type { ChecklistItem, ItemResult } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
 import { MAX_PHOTO_WIDTH, type Photo } from '../../domain/photo';
 import { formatDate, formatList, joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { RESULT_TONES } from '../../theme/resultTones';
 
-import { html, type Html, type HtmlValue } from './html';
+import { createJpegDataUri, html, type Html, type HtmlValue } from './html';
 import { renderNotice, renderPill, renderText } from './page';
 import type { ReportContent } from './reportContent';
 
@@ -23,6 +23,18 @@ const MIN_FIGURE_WIDTH = 112;
 interface NumberedItem extends ChecklistItem {
   number: number;
 }
+
+function renderResultPill(result: ItemResult | 'unanswered'): Html {
+  return renderPill(t(`labels.itemResult.${result}`), RESULT_TONES[result]);
+}
+
+// Rendered once, because the translation takes longer than the rest of an item.
+const RESULT_PILLS = {
+  pass: renderResultPill('pass'),
+  fail: renderResultPill('fail'),
+  na: renderResultPill('na'),
+  unanswered: renderResultPill('unanswered'),
+};
 
 function numberItems(items: readonly ChecklistItem[]): NumberedItem[] {
   return items.map((item, itemIndex) => ({ ...item, number: itemIndex + 1 }));
@@ -58,7 +70,7 @@ function renderPhoto(photo: Photo, number: string, content: ReportContent): Html
   const image =
     base64 === undefined
       ? html`<p class="photo-placeholder neutral">${t('report.checklist.photoMissing')}</p>`
-      : html`<img alt="${name}" src="data:image/jpeg;base64,${base64}" />`;
+      : html`<img alt="${name}" src="${createJpegDataUri(base64)}" />`;
   return html`<figure style="width: ${width}px">
     <div style="height: ${PHOTO_HEIGHT}px">${image}</div>
     <figcaption><span class="strong">${name}</span> <time>${takenAt}</time></figcaption>
@@ -66,7 +78,6 @@ function renderPhoto(photo: Photo, number: string, content: ReportContent): Html
 }
 
 function renderItem(item: NumberedItem, photos: readonly Photo[], content: ReportContent): Html {
-  const result = item.result ?? 'unanswered';
   const figures = photos.map((photo, photoIndex) =>
     renderPhoto(photo, `${item.number}.${photoIndex + 1}`, content),
   );
@@ -78,7 +89,7 @@ function renderItem(item: NumberedItem, photos: readonly Photo[], content: Repor
         ${renderText(item.text)}
         ${item.note !== null && html`<div class="secondary">${renderText(item.note)}</div>`}
       </div>
-      <p>${renderPill(t(`labels.itemResult.${result}`), RESULT_TONES[result])}</p>
+      <p>${RESULT_PILLS[item.result ?? 'unanswered']}</p>
     </div>
     ${figures.length > 0 && html`<div class="photos">${figures}</div>`}
   </li>`;
