@@ -1,11 +1,12 @@
-import { count, sql } from 'drizzle-orm';
+import { count, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import type { Attachment } from '../domain/attachment';
 import type { RecordCounts } from '../domain/backup/backupSummary';
 import type { Records } from '../domain/records';
 
 import type { Db } from './database';
-import { insertRows } from './insertRows';
+import { selectAsJson } from './jsonRow';
 import { getLandlord, saveLandlord } from './landlordRepository';
 import {
   attachments,
@@ -18,17 +19,49 @@ import {
   units,
 } from './schema';
 
+// Bounds the JSON text that is in memory at a time.
+const ROWS_PER_STATEMENT = 500;
+
+async function readTable<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+): Promise<Table['$inferSelect'][]> {
+  const results = await db.select({ row: selectAsJson(getTableColumns(table)) }).from(table);
+  return results.map(({ row }) => row);
+}
+
+/**
+ * Passes the rows as one JSON parameter, which SQLite unpacks natively. Drizzle's `values`
+ * builds a parameter for each column of each row, which is slow without a JIT.
+ */
+async function loadTable<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+  rows: readonly Table['$inferSelect'][],
+): Promise<void> {
+  // `->>` returns a boolean as an integer, and an array or object as JSON text, as they are stored.
+  const fields = Object.keys(getTableColumns(table)).map((name) => sql`value ->> ${name}`);
+  for (let offset = 0; offset < rows.length; offset += ROWS_PER_STATEMENT) {
+    const json = JSON.stringify(rows.slice(offset, offset + ROWS_PER_STATEMENT));
+    // Materialized as JSONB, or SQLite would print and parse a row again for each of its fields.
+    await db.insert(table).select(sql`
+      WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(${json}))
+      SELECT ${sql.join(fields, sql`, `)} FROM batch
+    `);
+  }
+}
+
 export async function readAllRecords(db: Db): Promise<Records> {
   return {
-    properties: await db.select().from(properties),
-    units: await db.select().from(units),
-    inspections: await db.select().from(inspections),
-    checklistItems: await db.select().from(checklistItems),
-    photos: await db.select().from(photos),
-    templates: await db.select().from(templates),
+    properties: await readTable(db, properties),
+    units: await readTable(db, units),
+    inspections: await readTable(db, inspections),
+    checklistItems: await readTable(db, checklistItems),
+    photos: await readTable(db, photos),
+    templates: await readTable(db, templates),
     landlord: await getLandlord(db),
-    attachments: await db.select().from(attachments),
-    deliveries: await db.select().from(deliveries),
+    attachments: await readTable(db, attachments),
+    deliveries: await readTable(db, deliveries),
   };
 }
 
@@ -39,15 +72,23 @@ export async function replaceAllRecords(db: Db, records: Records): Promise<void>
   await db.delete(properties);
   await db.delete(templates);
 
-  await insertRows(db, properties, records.properties);
-  await insertRows(db, units, records.units);
-  await insertRows(db, inspections, records.inspections);
-  await insertRows(db, checklistItems, records.checklistItems);
-  await insertRows(db, photos, records.photos);
-  await insertRows(db, templates, records.templates);
-  await insertRows(db, attachments, records.attachments);
-  await insertRows(db, deliveries, records.deliveries);
+  await loadTable(db, properties, records.properties);
+  await loadTable(db, units, records.units);
+  await loadTable(db, inspections, records.inspections);
+  await loadTable(db, checklistItems, records.checklistItems);
+  await loadTable(db, photos, records.photos);
+  await loadTable(db, templates, records.templates);
+  await loadTable(db, attachments, records.attachments);
+  await loadTable(db, deliveries, records.deliveries);
   await saveLandlord(db, records.landlord);
+}
+
+/** Oldest first. */
+export async function listAllAttachments(db: Db): Promise<Attachment[]> {
+  return db
+    .select()
+    .from(attachments)
+    .orderBy(attachments.createdAt, sql`rowid`);
 }
 
 async function countRows(db: Db, table: SQLiteTable): Promise<number> {

@@ -1,10 +1,11 @@
+import type { Device } from '../../device/device';
 import type { Attachment } from '../../domain/attachment';
+import { groupBy } from '../../domain/collections';
 import { type CalendarDate, getToday } from '../../domain/dates';
-import type { Delivery } from '../../domain/delivery';
+import { compareLatestFirst, type Delivery } from '../../domain/delivery';
 import type { Landlord } from '../../domain/landlord';
-import type { InspectionEntry, Portfolio, PropertyEntry } from '../../domain/portfolio';
-import { listInspectionDeliveries } from '../../domain/tenantCopies';
-import { listAttachments } from '../../storage/attachmentRepository';
+import type { InspectionEntry, PropertyEntry } from '../../domain/portfolio';
+import { listAllAttachments } from '../../storage/allRecords';
 import { getLandlord } from '../../storage/landlordRepository';
 import { readPortfolio } from '../../storage/readModels';
 import { isAttachmentMissing } from '../attachments';
@@ -26,37 +27,41 @@ export interface AuditContent {
   records: AuditRecord[];
 }
 
-async function readAuditRecord(
-  { device, database }: Services,
+async function createAuditRecord(
+  device: Device,
   inspection: InspectionEntry,
-  portfolio: Portfolio,
+  attachments: readonly Attachment[],
+  deliveries: Delivery[],
 ): Promise<AuditRecord> {
-  const deliveries = listInspectionDeliveries(inspection.id, portfolio);
   const record: AuditRecord = { inspection, attachments: [], missingAttachments: [], deliveries };
-  for (const attachment of await database.read((db) => listAttachments(db, inspection.id))) {
+  for (const attachment of attachments) {
     const isMissing = await isAttachmentMissing(device, attachment);
     (isMissing ? record.missingAttachments : record.attachments).push(attachment);
   }
   return record;
 }
 
-/** Returns null when the property does not exist. */
+/** Takes a fixed number of statements. Returns null when the property does not exist. */
 export async function readAuditContent(
-  services: Services,
+  { device, database }: Services,
   propertyId: string,
 ): Promise<AuditContent | null> {
-  const portfolio = await services.database.read((db) => readPortfolio(db, getToday()));
+  const { portfolio, landlord, attachments } = await database.read(async (db) => ({
+    portfolio: await readPortfolio(db, getToday()),
+    landlord: await getLandlord(db),
+    attachments: await listAllAttachments(db),
+  }));
   const property = portfolio.propertiesById.get(propertyId);
   if (!property) return null;
 
+  const deliveries = [...portfolio.deliveries].sort(compareLatestFirst);
+  const deliveriesByInspectionId = groupBy(deliveries, (row) => row.inspectionId);
+  const attachmentsByInspectionId = groupBy(attachments, (row) => row.inspectionId);
   const records: AuditRecord[] = [];
   for (const inspection of property.inspections.filter(({ state }) => state === 'complete')) {
-    records.push(await readAuditRecord(services, inspection, portfolio));
+    const ownAttachments = attachmentsByInspectionId.get(inspection.id) ?? [];
+    const ownDeliveries = deliveriesByInspectionId.get(inspection.id) ?? [];
+    records.push(await createAuditRecord(device, inspection, ownAttachments, ownDeliveries));
   }
-  return {
-    today: portfolio.today,
-    property,
-    landlord: await services.database.read(getLandlord),
-    records,
-  };
+  return { today: portfolio.today, property, landlord, records };
 }
