@@ -15,9 +15,34 @@ export interface ArchiveSource {
   sourceUri: string;
 }
 
-/** Connects fflate's synchronous `Zip` to a file, with one write for each entry. */
+/** Reads the file and appends it. Await each call before the next. */
+export type AddArchiveFile = (source: ArchiveSource) => Promise<void>;
+
+function validateEntryCount(entryCount: number): void {
+  if (entryCount > MAX_ENTRY_COUNT) {
+    throw new AppError('archiveTooLarge', `Too many entries: entryCount=${entryCount}`, {
+      values: { cause: t('backup.limits.entryCount') },
+    });
+  }
+}
+
+function validateArchiveSize(byteCount: number): void {
+  if (byteCount > MAX_ARCHIVE_BYTES) {
+    throw new AppError('archiveTooLarge', `Archive too large: byteCount=${byteCount}`, {
+      values: { cause: t('backup.limits.archiveSize') },
+    });
+  }
+}
+
+/** fflate's types exclude a view of shared memory. */
+function hasArrayBuffer(bytes: Uint8Array): bytes is Uint8Array<ArrayBuffer> {
+  return bytes.buffer instanceof ArrayBuffer;
+}
+
+/** Connects fflate's synchronous `Zip` to a file, without copying the content of an entry. */
 class ZipFileStream {
   byteCount = 0;
+  private entryCount = 0;
   private readonly pendingChunks: Uint8Array[] = [];
   private readonly zip = new Zip((error, chunk) => {
     if (error) throw error;
@@ -27,6 +52,8 @@ class ZipFileStream {
   constructor(private readonly writer: FileWriter) {}
 
   addEntry(name: string, bytes: Uint8Array): Promise<void> {
+    this.entryCount += 1;
+    validateEntryCount(this.entryCount);
     // Stored, because JPEG and PDF files are compressed already. Without a JIT, the crc-32
     // package is several times faster than the checksum of fflate's ZipPassThrough.
     const entry: ZipInputFile = {
@@ -36,8 +63,7 @@ class ZipFileStream {
       crc: computeCrc32(bytes) >>> 0,
     };
     this.zip.add(entry);
-    // fflate's type excludes a view of shared memory, which `slice` rules out.
-    entry.ondata?.(null, bytes.slice(), true);
+    entry.ondata?.(null, hasArrayBuffer(bytes) ? bytes : bytes.slice(), true);
     return this.flushChunks();
   }
 
@@ -47,46 +73,28 @@ class ZipFileStream {
   }
 
   private async flushChunks(): Promise<void> {
-    const chunks = this.pendingChunks.splice(0);
-    const length = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-    this.byteCount += length;
-    if (this.byteCount > MAX_ARCHIVE_BYTES) {
-      throw new AppError('archiveTooLarge', `Archive too large: byteCount=${this.byteCount}`, {
-        values: { cause: t('backup.limits.archiveSize') },
-      });
+    for (const chunk of this.pendingChunks.splice(0)) {
+      this.byteCount += chunk.length;
+      validateArchiveSize(this.byteCount);
+      await this.writer.write(chunk);
     }
-
-    const bytes = new Uint8Array(length);
-    let offset = 0;
-    for (const chunk of chunks) {
-      bytes.set(chunk, offset);
-      offset += chunk.length;
-    }
-    await this.writer.write(bytes);
   }
 }
 
 /**
- * Streams the files into a new zip at `uri`, holding one of them in memory at a time, and returns
- * its size in bytes. A failure or cancellation leaves no file.
+ * Streams the files that `addFiles` adds into a new zip at `uri`, holding one of them in memory at
+ * a time, and returns its size in bytes. A failure or cancellation leaves no file.
  */
-export async function writeArchive(
+export async function streamArchive(
   fileSystem: FileSystem,
   uri: string,
-  sources: readonly ArchiveSource[],
-  control: TaskControl,
+  addFiles: (addFile: AddArchiveFile) => Promise<void>,
 ): Promise<number> {
-  if (sources.length > MAX_ENTRY_COUNT) {
-    throw new AppError('archiveTooLarge', `Too many entries: entryCount=${sources.length}`, {
-      values: { cause: t('backup.limits.entryCount') },
-    });
-  }
-
   const writer = await fileSystem.openWriter(uri);
   const stream = new ZipFileStream(writer);
   try {
     try {
-      await runSteps(control, t('backup.stages.packing'), sources, async ({ name, sourceUri }) => {
+      await addFiles(async ({ name, sourceUri }) => {
         await stream.addEntry(name, await fileSystem.readBytes(sourceUri));
       });
       await stream.writeDirectory();
@@ -100,4 +108,17 @@ export async function writeArchive(
     await Promise.allSettled([fileSystem.deleteFile(uri)]);
     throw error;
   }
+}
+
+/** `streamArchive` for files that exist already, with progress and cancellation. */
+export async function writeArchive(
+  fileSystem: FileSystem,
+  uri: string,
+  sources: readonly ArchiveSource[],
+  control: TaskControl,
+): Promise<number> {
+  validateEntryCount(sources.length);
+  return streamArchive(fileSystem, uri, (addFile) =>
+    runSteps(control, t('backup.stages.packing'), sources, addFile),
+  );
 }

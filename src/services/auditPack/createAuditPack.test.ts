@@ -121,6 +121,39 @@ test('leaves no file behind when it is cancelled', async () => {
   expect(services.device.fileSystem.listFileUris('file:///cache')).toEqual([]);
 });
 
+test('leaves no file behind when a report cannot be printed', async () => {
+  const services = await seedProperty();
+  const { pdfPrinter, fileSystem } = services.device;
+  const content = await readAuditContent(services, 'property-1');
+  const control = {
+    signal: new AbortController().signal,
+    onProgress: () => (pdfPrinter.isFailing = true),
+  };
+
+  const result = createAuditPack(services, content, control);
+
+  await expect(result).rejects.toMatchObject({ code: 'printFailed' });
+  expect(fileSystem.listFileUris('file:///cache')).toEqual([]);
+});
+
+test('deletes each generated file before it prints the next', async () => {
+  const services = await seedProperty({
+    inspections: [buildInspection(), buildInspection({ id: 'second-boiler' })],
+  });
+  const { pdfPrinter, fileSystem } = services.device;
+  const printToFile = pdfPrinter.printToFile.bind(pdfPrinter);
+  const fileCounts: number[] = [];
+  jest.spyOn(pdfPrinter, 'printToFile').mockImplementation((job) => {
+    fileCounts.push(fileSystem.listFileUris('file:///cache').length);
+    return printToFile(job);
+  });
+
+  await packProperty(services);
+
+  // The one file is the archive.
+  expect(fileCounts).toEqual([1, 1, 1]);
+});
+
 describe('the summary', () => {
   test('lists missing and overdue records as gaps', async () => {
     const services = await seedProperty({

@@ -12,23 +12,27 @@ const PAGE_SIZES = {
 };
 const PAGE_MARGIN = 40;
 
-interface PrintRequest {
+export interface PrintRequest {
   page: Html;
   region: Region;
   fileName: string;
 }
 
-/** Prints a PDF on the region's paper size. The file lasts until the next launch. */
-export async function printDocument(
+/** Prints a PDF on the region's paper size, and returns its URI. The caller moves or deletes it. */
+export function printToCache(
   device: Device,
-  { page, region, fileName }: PrintRequest,
-): Promise<SharedFile> {
-  const file = await reserveExportFile(device, fileName, 'application/pdf');
-  const printedUri = await device.pdfPrinter.printToFile({
+  { page, region }: Omit<PrintRequest, 'fileName'>,
+): Promise<string> {
+  return device.pdfPrinter.printToFile({
     html: page.toString(),
     ...PAGE_SIZES[region],
     pageMargin: PAGE_MARGIN,
   });
-  await device.fileSystem.moveFile(printedUri, file.uri);
+}
+
+/** Prints a PDF to be shared. The file lasts until the next launch. */
+export async function printDocument(device: Device, request: PrintRequest): Promise<SharedFile> {
+  const file = await reserveExportFile(device, request.fileName, 'application/pdf');
+  await device.fileSystem.moveFile(await printToCache(device, request), file.uri);
   return file;
 }
