@@ -16,10 +16,21 @@ import type { ArchivedFile } from './readBackup';
 
 const EXTENSION_PATTERN = /\.\w{1,8}$/;
 
+/** Copies the bytes natively into aligned words, and pads the last word with zeros. */
+function toWords(bytes: Uint8Array): Int32Array {
+  const words = new Int32Array(Math.ceil(bytes.length / Int32Array.BYTES_PER_ELEMENT));
+  new Uint8Array(words.buffer).set(bytes);
+  return words;
+}
+
+/** Compares words, because a loop over bytes takes as long as the CRC-32 without a JIT. */
 function areBytesEqual(first: Uint8Array, second: Uint8Array): boolean {
   if (first.length !== second.length) return false;
-  for (let index = 0; index < first.length; index += 1) {
-    if (first[index] !== second[index]) return false;
+  const firstWords = toWords(first);
+  const secondWords = toWords(second);
+  const wordCount = firstWords.length;
+  for (let index = 0; index < wordCount; index += 1) {
+    if (firstWords[index] !== secondWords[index]) return false;
   }
   return true;
 }

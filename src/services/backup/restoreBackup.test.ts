@@ -94,6 +94,15 @@ test('keeps the name of a file that is already on the phone', async () => {
   expect((await readState(services)).files).toEqual(BACKUP_RECORD_FILES);
 });
 
+test('tells apart files that differ only in the byte after their last whole word', async () => {
+  const source = await seedServices(undefined, () => new TextEncoder().encode('1234a'));
+  const services = await seedServices(undefined, () => new TextEncoder().encode('1234b'));
+
+  await restoreBytes(services, await makeBackupBytes(source));
+
+  expect(new Set(Object.values((await readState(services)).files))).toEqual(new Set(['1234a']));
+});
+
 test('renames a file and its row when the name is taken by other content', async () => {
   const services = await seedServices(undefined, ({ fileName }) =>
     new TextEncoder().encode(`CONTENT of ${fileName}`),
