@@ -19,8 +19,3 @@ export function groupBy<Item, Key>(
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
-
-/** 0 to `count` - 1. */
-export function listIndexes(count: number): number[] {
-  return Array.from({ length: count }, (_, index) => index);
-}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { indexNotableItems } from '../../domain/checklistEdits';
 import type { ChecklistItem } from '../../domain/checklistItem';
-import { groupBy, listIndexes } from '../../domain/collections';
+import { groupBy } from '../../domain/collections';
 import type { Photo } from '../../domain/photo';
 import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
@@ -45,7 +45,7 @@ export function ChecklistCards({
   return (
     <List
       hasInputs
-      data={listIndexes(itemCount)}
+      data={Array.from({ length: itemCount }, (_, index) => index)}
       keyExtractor={String}
       scrollTarget={errorIndex < 0 ? undefined : { index: errorIndex, requestId: attemptNumber }}
       renderItem={({ index }) => (

@@ -3,41 +3,17 @@ import { View } from 'react-native';
 
 import { replaceResults } from '../../domain/checklistEdits';
 import type { ItemResult } from '../../domain/checklistItem';
-import { listIndexes } from '../../domain/collections';
 import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 import type { DraftState, DraftStore } from '../../services/draftStore';
-import { radius, readableColumn, spacing } from '../../theme/metrics';
+import { readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 
-const MAX_SPACED_CELLS = 30;
-
-function ProgressCell({ store, index }: { store: DraftStore; index: number }): ReactElement {
-  const styles = useStyles();
-  const result = useDraftState(store, ({ items }) => items[index]?.result);
-  return <View style={[styles.cell, result && styles[result]]} />;
-}
-
-function ProgressStrip({
-  store,
-  itemCount,
-}: {
-  store: DraftStore;
-  itemCount: number;
-}): ReactElement {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={[styles.strip, itemCount > MAX_SPACED_CELLS && styles.dense]}>
-      {listIndexes(itemCount).map((index) => (
-        <ProgressCell key={index} store={store} index={index} />
-      ))}
-    </View>
-  );
-}
+import { ProgressStrip } from './ProgressStrip';
 
 function listUnansweredIds({ items }: DraftState): string[] {
   return items.filter(({ result }) => result === null).map(({ id }) => id);
@@ -49,7 +25,7 @@ interface ChecklistProgressProps {
   onToggleReordering: () => void;
 }
 
-/** The count, the checklist's two actions, and a strip with one cell per item. */
+/** The count, the checklist's two actions, and the strip of results. */
 export function ChecklistProgress({
   store,
   isReordering,
@@ -98,7 +74,7 @@ export function ChecklistProgress({
             />
           )}
         </View>
-        <ProgressStrip store={store} itemCount={itemCount} />
+        <ProgressStrip store={store} />
       </View>
     </View>
   );
@@ -115,10 +91,4 @@ const useStyles = createThemedStyles((colors) => ({
     marginRight: -spacing.xs,
   },
   count: { flexGrow: 1, paddingVertical: spacing.md },
-  strip: { flexDirection: 'row', gap: 3, marginTop: -spacing.xs },
-  dense: { gap: 1 },
-  cell: { flex: 1, height: 8, borderRadius: radius.pill, backgroundColor: colors.border },
-  pass: { backgroundColor: colors.tones.success.color },
-  fail: { backgroundColor: colors.tones.danger.color },
-  na: { backgroundColor: colors.tones.neutral.color },
 }));
