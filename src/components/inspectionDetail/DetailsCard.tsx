@@ -17,6 +17,8 @@ import type { DetailProps } from './detailProps';
 
 /** Empty unless the reminders will fire. */
 function useReminderDates({ isCurrent, expiryDate }: InspectionEntry): CalendarDate[] {
+  // The result depends on the clock, so the React Compiler must not cache it.
+  'use no memo';
   const { remindersEnabled } = useSettings();
   const status = useReminderStatus();
   const isScheduling = remindersEnabled && status?.permission === 'granted' && !status.hasFailed;
