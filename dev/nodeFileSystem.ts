@@ -38,7 +38,7 @@ function openWriter(path: string): FileWriter {
   };
 }
 
-function readBytes(path: string): Uint8Array {
+function readBytes(path: string): Uint8Array<ArrayBuffer> {
   const { buffer, byteOffset, length } = fs.readFileSync(path);
   return new Uint8Array(buffer, byteOffset, length);
 }

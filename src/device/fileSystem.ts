@@ -31,7 +31,7 @@ export interface FileSystem {
   getFileSize(uri: string): Promise<number | null>;
   getAvailableBytes(): Promise<number>;
 
-  readBytes(uri: string): Promise<Uint8Array>;
+  readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
   readBase64(uri: string): Promise<string>;
   /** Decodes UTF-8 natively. */
   readText(uri: string): Promise<string>;

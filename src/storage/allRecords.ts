@@ -1,7 +1,6 @@
 import { count, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Attachment } from '../domain/attachment';
 import type { RecordCounts } from '../domain/backup/backupSummary';
 import type { Records } from '../domain/records';
 
@@ -81,14 +80,6 @@ export async function replaceAllRecords(db: Db, records: Records): Promise<void>
   await loadTable(db, attachments, records.attachments);
   await loadTable(db, deliveries, records.deliveries);
   await saveLandlord(db, records.landlord);
-}
-
-/** Oldest first. */
-export async function listAllAttachments(db: Db): Promise<Attachment[]> {
-  return db
-    .select()
-    .from(attachments)
-    .orderBy(attachments.createdAt, sql`rowid`);
 }
 
 async function countRows(db: Db, table: SQLiteTable): Promise<number> {

@@ -14,6 +14,13 @@ export async function listAttachments(db: Db, inspectionId: string): Promise<Att
     .orderBy(attachments.createdAt, sql`rowid`);
 }
 
+export async function listAllAttachments(db: Db): Promise<Attachment[]> {
+  return db
+    .select()
+    .from(attachments)
+    .orderBy(attachments.createdAt, sql`rowid`);
+}
+
 export async function insertAttachments(db: Db, rows: readonly Attachment[]): Promise<void> {
   await insertRows(db, attachments, rows);
 }

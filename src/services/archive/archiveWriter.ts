@@ -34,11 +34,6 @@ function validateArchiveSize(byteCount: number): void {
   }
 }
 
-/** fflate's types exclude a view of shared memory. */
-function hasArrayBuffer(bytes: Uint8Array): bytes is Uint8Array<ArrayBuffer> {
-  return bytes.buffer instanceof ArrayBuffer;
-}
-
 /** Connects fflate's synchronous `Zip` to a file, without copying the content of an entry. */
 class ZipFileStream {
   byteCount = 0;
@@ -51,7 +46,7 @@ class ZipFileStream {
 
   constructor(private readonly writer: FileWriter) {}
 
-  addEntry(name: string, bytes: Uint8Array): Promise<void> {
+  addEntry(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
     this.entryCount += 1;
     validateEntryCount(this.entryCount);
     // Stored, because JPEG and PDF files are compressed already. Without a JIT, the crc-32
@@ -63,7 +58,7 @@ class ZipFileStream {
       crc: computeCrc32(bytes) >>> 0,
     };
     this.zip.add(entry);
-    entry.ondata?.(null, hasArrayBuffer(bytes) ? bytes : bytes.slice(), true);
+    entry.ondata?.(null, bytes, true);
     return this.flushChunks();
   }
 

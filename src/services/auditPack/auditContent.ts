@@ -5,7 +5,7 @@ import { type CalendarDate, getToday } from '../../domain/dates';
 import { compareLatestFirst, type Delivery } from '../../domain/delivery';
 import type { Landlord } from '../../domain/landlord';
 import type { InspectionEntry, PropertyEntry } from '../../domain/portfolio';
-import { listAllAttachments } from '../../storage/allRecords';
+import { listAllAttachments } from '../../storage/attachmentRepository';
 import { getLandlord } from '../../storage/landlordRepository';
 import { readPortfolio } from '../../storage/portfolioReader';
 import { isAttachmentMissing } from '../attachments';
