@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { findNoteError } from '../../domain/draftContent';
@@ -31,7 +31,9 @@ export function ItemEvidence({
   hasFailed,
 }: ItemEvidenceProps): ReactElement {
   const [isNoteRequested, setIsNoteRequested] = useState(false);
-  const isNoteShown = isNoteRequested || note !== null || hasFailed;
+  // The tapped result shows first, and the field follows.
+  const isNotePrompted = useDeferredValue(hasFailed);
+  const isNoteShown = isNoteRequested || note !== null || isNotePrompted;
   const photoTarget = { inspectionId: store.inspectionId, itemId };
 
   return (
