@@ -6,8 +6,8 @@ import { isStorageFullError } from '../domain/errors';
 import { SCHEMA_VERSION } from '../domain/settings';
 
 import { openDatabase } from './database';
-import { listProperties, saveProperty } from './propertyRepository';
 import { readPortfolio } from './portfolioReader';
+import { listProperties, saveProperty } from './propertyRepository';
 
 test('migrates a new database to the schema version that backups state', async () => {
   const { sqlConnection } = new FakeDevice();

@@ -5,9 +5,9 @@ import type { Landlord } from '../../domain/landlord';
 import type { Photo } from '../../domain/photo';
 import type { InspectionRecord } from '../../domain/records';
 import type { Db } from '../../storage/database';
+import { findInspectionRecord } from '../../storage/inspectionRecord';
 import { readChain } from '../../storage/inspectionRepository';
 import { getLandlord } from '../../storage/landlordRepository';
-import { findInspectionRecord } from '../../storage/inspectionRecord';
 import { getStoredFileUri } from '../../storage/storedFiles';
 import type { Services } from '../services';
 
