@@ -36,6 +36,8 @@ type ListProps<Item> = Pick<
   scrollTarget?: { index: number; requestId: number };
   /** Keeps a row's focused input above the keyboard. */
   hasInputs?: boolean;
+  /** The rows that the keyboard covers take the place of off-screen rows until the first scroll. */
+  isBehindKeyboard?: boolean;
 };
 
 /** A virtualized screen body, padded like `ScrollContent`. Rows are recycled: keep no state in them. */
@@ -43,12 +45,14 @@ export function List<Item>({
   scrollResetKey,
   scrollTarget,
   hasInputs = false,
+  isBehindKeyboard = false,
   ...props
 }: ListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   const isMotionReduced = useReducedMotion();
   // The first frame renders only the visible rows.
   const [drawDistance, setDrawDistance] = useState(0);
+  const renderOffScreenRows = (): void => startTransition(() => setDrawDistance(DRAW_DISTANCE));
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -71,7 +75,8 @@ export function List<Item>({
         ref={listRef}
         drawDistance={drawDistance}
         overrideProps={OVERRIDE_PROPS}
-        onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
+        onLoad={isBehindKeyboard ? undefined : renderOffScreenRows}
+        onScroll={drawDistance === 0 ? renderOffScreenRows : undefined}
         // In a sorted list, keeping the position would hide a row that is inserted at the top.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

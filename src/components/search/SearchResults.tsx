@@ -53,6 +53,7 @@ export const SearchResults = memo(function SearchResults({
     <GroupedList
       groups={groups}
       scrollResetKey={searchText}
+      isBehindKeyboard
       renderItem={(result) => (
         <SearchResultRow result={result} onSelectInspector={onSelectInspector} />
       )}
