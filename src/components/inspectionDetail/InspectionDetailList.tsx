@@ -1,8 +1,9 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
+import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { AttachmentsCard } from '../attachments/AttachmentsCard';
@@ -49,8 +50,9 @@ function ClosingSections({ inspection, record, portfolio }: DetailProps): ReactE
 /** The body of Inspection Detail. It is one list, so that only the items in sight are rendered. */
 export function InspectionDetailList(props: DetailProps): ReactElement {
   const { items, photos } = props.record;
-  const rows = useMemo((): ListRow[] => [...items, 'closingSections'], [items]);
-  const photosByItemId = useMemo(() => groupBy(photos, (photo) => photo.itemId), [photos]);
+  // The opening sections fill the screen, and FlashList would mount a screenful of rows with them.
+  const rows: ListRow[] = useIsPastFirstFrame() ? [...items, 'closingSections'] : [];
+  const photosByItemId = groupBy(photos, (photo) => photo.itemId);
 
   function renderRow(row: ListRow, rowIndex: number): ReactElement {
     if (row === 'closingSections') return <ClosingSections {...props} />;
