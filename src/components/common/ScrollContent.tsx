@@ -30,7 +30,14 @@ interface InputScrollViewProps extends ScrollViewProps {
 /** Keeps the focused input above the keyboard and the screen's footer. */
 export function InputScrollView(props: InputScrollViewProps): ReactElement {
   const footerHeight = useContext(FooterHeightContext);
-  return <KeyboardAwareScrollView {...props} bottomOffset={footerHeight + spacing.xxl} />;
+  return (
+    <KeyboardAwareScrollView
+      {...props}
+      bottomOffset={footerHeight + spacing.xxl}
+      // Scrolling back would override a drag, or the scroll to an error, that closed the keyboard.
+      disableScrollOnKeyboardHide
+    />
+  );
 }
 
 /** `ScrollContent` for text inputs. */
