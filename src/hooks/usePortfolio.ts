@@ -19,6 +19,8 @@ const PORTFOLIO_KEY = 'portfolio';
  * renders only if the portfolio has changed. `useIsFocused` would render it on every focus change.
  */
 export function usePortfolio(): UseQueryResult<Portfolio> {
+  // Rendering depends on `navigation.isFocused()`, which the React Compiler cannot track.
+  'use no memo';
   const { database } = useServices();
   const navigation = useNavigation();
   const queryClient = useQueryClient();

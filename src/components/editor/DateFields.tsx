@@ -9,7 +9,7 @@ import {
 } from '../../domain/expirySuggestions';
 import type { Inspection } from '../../domain/inspection';
 import type { Region } from '../../domain/region';
-import { listReminderDates } from '../../domain/reminders';
+import { useReminderDates } from '../../hooks/useReminderDates';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useSettings } from '../../hooks/useSettings';
 import { formatDate, formatList } from '../../i18n/format';
@@ -41,9 +41,7 @@ function ReminderLine({ expiryDate, region }: ReminderLineProps): ReactElement |
   const { remindersEnabled } = useSettings();
   const permission = useReminderStatus()?.permission ?? 'granted';
   const isEnabled = remindersEnabled && permission === 'granted';
-  const dates = listReminderDates(expiryDate, new Date()).map((date) =>
-    formatDate(date, region, 'dayAndMonth'),
-  );
+  const dates = useReminderDates(expiryDate).map((date) => formatDate(date, region, 'dayAndMonth'));
   if (dates.length === 0) return null;
 
   return (

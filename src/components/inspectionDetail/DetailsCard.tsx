@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '../../domain/dates';
 import type { InspectionEntry } from '../../domain/portfolio';
-import { listReminderDates } from '../../domain/reminders';
+import { useReminderDates } from '../../hooks/useReminderDates';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useSettings } from '../../hooks/useSettings';
 import { formatDate, formatList } from '../../i18n/format';
@@ -16,13 +16,12 @@ import { Text } from '../common/Text';
 import type { DetailProps } from './detailProps';
 
 /** Empty unless the reminders will fire. */
-function useReminderDates({ isCurrent, expiryDate }: InspectionEntry): CalendarDate[] {
-  // The result depends on the clock, so the React Compiler must not cache it.
-  'use no memo';
+function useScheduledDates({ isCurrent, expiryDate }: InspectionEntry): CalendarDate[] {
+  const dates = useReminderDates(expiryDate);
   const { remindersEnabled } = useSettings();
   const status = useReminderStatus();
   const isScheduling = remindersEnabled && status?.permission === 'granted' && !status.hasFailed;
-  return isScheduling && isCurrent ? listReminderDates(expiryDate, new Date()) : [];
+  return isScheduling && isCurrent ? dates : [];
 }
 
 interface DetailRowProps {
@@ -46,7 +45,7 @@ export function DetailsCard({ inspection, record }: Omit<DetailProps, 'portfolio
   const { region } = inspection.property;
   const { notes } = record.inspection;
   // The last date carries the year, which may be ten years ahead.
-  const reminderDates = useReminderDates(inspection).map((date, dateIndex, dates) =>
+  const reminderDates = useScheduledDates(inspection).map((date, dateIndex, dates) =>
     formatDate(date, region, dateIndex === dates.length - 1 ? 'short' : 'dayAndMonth'),
   );
   const details: [label: string, value: string | null][] = [
