@@ -1,32 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { ChecklistItem, ItemResult } from '../../domain/checklistItem';
 import { useDraftState } from '../../hooks/useDraftStore';
 import type { DraftStore } from '../../services/draftStore';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
-const MAX_CELL_COUNT = 30;
+import { listProgressSegments, MAX_CELL_COUNT, type ProgressSegment } from './progressSegments';
 
-interface Segment {
-  result: ItemResult | null;
-  itemCount: number;
-}
-
-/** One segment an item. Where cells would be too thin, neighbors with one result are merged. */
-function listSegments(items: readonly ChecklistItem[]): Segment[] {
-  const canMerge = items.length > MAX_CELL_COUNT;
-  const segments: Segment[] = [];
-  for (const { result } of items) {
-    const lastSegment = segments.at(-1);
-    if (canMerge && lastSegment?.result === result) lastSegment.itemCount += 1;
-    else segments.push({ result, itemCount: 1 });
-  }
-  return segments;
-}
-
-const SegmentBar = memo(function SegmentBar({ result, itemCount }: Segment): ReactElement {
+const SegmentBar = memo(function SegmentBar({ result, itemCount }: ProgressSegment): ReactElement {
   const styles = useStyles();
   return <View style={[styles.bar, result !== null && styles[result], { flex: itemCount }]} />;
 });
@@ -37,7 +19,7 @@ export function ProgressStrip({ store }: { store: DraftStore }): ReactElement {
   const items = useDraftState(store, (state) => state.items);
   return (
     <View aria-hidden style={[styles.strip, items.length > MAX_CELL_COUNT && styles.dense]}>
-      {listSegments(items).map((segment, segmentIndex) => (
+      {listProgressSegments(items).map((segment, segmentIndex) => (
         <SegmentBar key={segmentIndex} {...segment} />
       ))}
     </View>

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildInspection, buildProperty } from '../../dev/builders';
+import { advanceTime, renderApp } from '../../test/renderApp';
+import { pressButton } from '../../test/userActions';
+
+const RECORDS = {
+  properties: [buildProperty()],
+  inspections: [buildInspection({ expiryDate: '2027-01-08' })],
+};
+
+async function waitForBackgroundTabs() {
+  for (let tabIndex = 1; tabIndex < 4; tabIndex += 1) await advanceTime(400);
+}
+
+function querySettingsRow() {
+  return screen.queryByText('Export CSV', { includeHiddenElements: true });
+}
+
+test('launches without the other tabs', async () => {
+  await renderApp(RECORDS);
+
+  expect(querySettingsRow()).toBeNull();
+});
+
+test('mounts the other tabs out of sight after launch', async () => {
+  await renderApp(RECORDS);
+
+  await waitForBackgroundTabs();
+
+  expect(querySettingsRow()).not.toBeNull();
+  expect(screen.queryByText('Export CSV')).toBeNull();
+});
+
+test('keeps the filter of a tab that was opened before its turn', async () => {
+  await renderApp(RECORDS);
+  await pressButton(/^Overdue:/);
+
+  await waitForBackgroundTabs();
+
+  expect(screen.getByRole('button', { name: 'Status: Overdue' })).toBeOnTheScreen();
+});
