@@ -7,7 +7,7 @@
   content-visibility: hidden;
 }
 
-/* On a phone, `aria-hidden` also keeps the focus out of a hidden panel. */
+/* A browser lets the focus into a read-only input of a hidden panel, and a phone does not. */
 [aria-hidden='true'][role='tabpanel'] {
   content-visibility: hidden;
 }

@@ -14,7 +14,7 @@ import { useDraftState } from './useDraftStore';
 export function useDraftLeaveGuard(store: DraftStore, hasUnsavedStrokes: boolean): () => void {
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  // A write that has started finishes without the screen. Guarding it would render the stack twice.
+  // A `writing` change is stored without the screen. Guarding it would render the stack twice.
   const hasUnsavedInput = useDraftState(
     store,
     ({ status }) => status !== 'saved' && status !== 'writing',

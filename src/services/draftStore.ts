@@ -40,7 +40,7 @@ export class DraftStore {
   /** The details at signing, or at opening if that was later. One entry can take several saves. */
   private signedDetails: InspectionDetails;
   private signedAt: Timestamp | undefined;
-  private debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  private saveTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly queue = new TaskQueue();
   private readonly listeners = new Set<() => void>();
 
@@ -66,13 +66,13 @@ export class DraftStore {
     return this.state;
   }
 
-  /** Saves at once. */
+  /** Saves in the next task. */
   changeDetails(changes: Partial<InspectionDetails>): void {
     this.setState({ details: { ...this.state.details, ...changes }, status: 'writing' });
     this.scheduleSave(0);
   }
 
-  /** Saves at once. */
+  /** Saves in the next task. */
   changeItems(edit: (items: ChecklistItem[]) => ChecklistItem[]): void {
     this.setState({ items: edit(this.state.items), status: 'writing' });
     this.scheduleSave(0);
@@ -103,7 +103,7 @@ export class DraftStore {
 
   /** Stores every valid change. Never rejects: a failure becomes the status. */
   save(): Promise<SaveStatus> {
-    clearTimeout(this.debounceTimer);
+    clearTimeout(this.saveTimer);
     return this.queue.run(async () => {
       const input = this.state;
       if (input.status === 'saved') return input.status;
@@ -138,8 +138,8 @@ export class DraftStore {
 
   /** A delay of 0 lets the frame that shows the change go first. */
   private scheduleSave(delayMs: number): void {
-    clearTimeout(this.debounceTimer);
-    this.debounceTimer = setTimeout(() => void this.save(), delayMs);
+    clearTimeout(this.saveTimer);
+    this.saveTimer = setTimeout(() => void this.save(), delayMs);
   }
 
   private async writeContent(input: DraftState): Promise<void> {

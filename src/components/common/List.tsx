@@ -40,7 +40,7 @@ type ListProps<Item> = Pick<
   isBehindKeyboard?: boolean;
 };
 
-/** A virtualized screen body, padded like `ScrollContent`. Rows are recycled: keep no state in them. */
+/** A virtualized screen body. Rows are recycled, so a part that keeps state needs its item's key. */
 export function List<Item>({
   scrollResetKey,
   scrollTarget,

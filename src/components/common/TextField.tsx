@@ -1,8 +1,9 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useContext } from 'react';
 import type { TextInput as NativeTextInput, TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
+import { IsInertContext } from '../../providers/inertContext';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { typography } from '../../theme/typography';
@@ -41,12 +42,14 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  const isInert = useContext(IsInertContext);
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <TextInput
         {...inputProps}
         mode="outlined"
         dense
+        editable={!isInert}
         accessibilityLabel={label}
         error={error !== undefined}
         maxFontSizeMultiplier={2}

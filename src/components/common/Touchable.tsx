@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import {
   type AccessibilityProps,
   Platform,
@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import { IsInertContext } from '../../providers/inertContext';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
 
@@ -29,11 +30,13 @@ export function Touchable({
   ...props
 }: TouchableProps): ReactElement {
   const { colors } = useTheme();
+  const isInert = useContext(IsInertContext);
   return (
     <Pressable
       {...props}
       role={role}
       disabled={isDisabled}
+      focusable={!isInert}
       onPress={() => onPress()}
       android_ripple={{ color: colors.pressed, foreground: true }}
       style={({ pressed }) => [

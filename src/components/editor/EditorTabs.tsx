@@ -1,8 +1,9 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import { t } from '../../i18n/translate';
+import { IsInertContext } from '../../providers/inertContext';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
@@ -55,7 +56,7 @@ export function TabPanels({ children }: PropsWithChildren): ReactElement {
 
 /**
  * A hidden panel mounts in the background after the first frame. It then keeps its state and its
- * layout, which `display: 'none'` would discard, so that selecting it renders nothing.
+ * layout, which `display: 'none'` would discard, so that selecting it only has to show it.
  */
 export function TabPanel({
   isSelected,
@@ -63,6 +64,11 @@ export function TabPanel({
 }: PropsWithChildren<{ isSelected: boolean }>): ReactElement {
   const styles = useStyles();
   const isPastFirstFrame = useIsPastFirstFrame();
+  // The background render can come later than a change of tab.
+  const [hasBeenSelected, setHasBeenSelected] = useState(isSelected);
+  if (isSelected && !hasBeenSelected) setHasBeenSelected(true);
+  // Deferred, because it renders every control in the panel.
+  const isInert = useDeferredValue(!isSelected);
   return (
     // Not collapsable: otherwise a change of opacity would re-parent the content.
     <View
@@ -71,7 +77,9 @@ export function TabPanel({
       aria-hidden={!isSelected}
       style={[StyleSheet.absoluteFill, !isSelected && styles.hidden]}
     >
-      {(isSelected || isPastFirstFrame) && children}
+      <IsInertContext value={isInert}>
+        {(hasBeenSelected || isPastFirstFrame) && children}
+      </IsInertContext>
     </View>
   );
 }
