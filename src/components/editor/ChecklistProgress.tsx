@@ -7,7 +7,7 @@ import { useDraftState } from '../../hooks/useDraftStore';
 import { t } from '../../i18n/translate';
 import { useDialogs } from '../../providers/dialogsContext';
 import type { DraftState, DraftStore } from '../../services/draftStore';
-import { readableColumn, spacing } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../common/Button';
@@ -81,14 +81,20 @@ export function ChecklistProgress({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  surface: { backgroundColor: colors.surface },
+  surface: {
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
   content: { ...readableColumn, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.md,
+    minHeight: MIN_TOUCH_SIZE,
+    columnGap: spacing.sm,
     marginRight: -spacing.xs,
   },
-  count: { flexGrow: 1, paddingVertical: spacing.md },
+  // The count wraps before an action does, because a second line of actions is 44 pt tall.
+  count: { flex: 1, minWidth: 88, paddingVertical: spacing.sm },
 }));

@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     // Fits the longest label, so that the title does not reflow as the status changes.
     minWidth: 94,
+    marginLeft: spacing.xs,
     marginRight: spacing.md,
   },
   banner: { ...readableColumn, padding: spacing.sm },
