@@ -1,7 +1,6 @@
 import { type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useDevice } from '../../providers/servicesContext';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
@@ -10,6 +9,9 @@ import { createThemedStyles, useTheme } from '../../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// The window width, at the default text size, below which a label can outgrow an equal share.
+const MIN_EQUAL_WIDTHS_WINDOW_WIDTH = 300;
 
 export interface ResultOption<Value> {
   value: Value;
@@ -24,7 +26,7 @@ interface ResultButtonsProps<Value> {
   options: readonly ResultOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  /** For short labels. In a compact layout, widths still follow the labels. */
+  /** For short labels. With large text, widths still follow the labels. */
   hasEqualWidths?: boolean;
 }
 
@@ -78,7 +80,8 @@ export function ResultButtons<Value extends string>({
   hasEqualWidths = false,
 }: ResultButtonsProps<Value>): ReactElement {
   const styles = useStyles();
-  const isCompact = useIsCompactLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const canShareEqually = width / fontScale >= MIN_EQUAL_WIDTHS_WINDOW_WIDTH;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -87,7 +90,7 @@ export function ResultButtons<Value extends string>({
           key={option.value}
           option={option}
           isSelected={option.value === value}
-          hasEqualWidth={hasEqualWidths && !isCompact}
+          hasEqualWidth={hasEqualWidths && canShareEqually}
           onSelect={onChange}
         />
       ))}
