@@ -36,6 +36,7 @@ export function PendingAttachmentsCard({
           subtitle={describeAttachment(attachment)}
           trailing={
             <IconButton
+              isTrailing
               icon="close"
               label={t('certificate.removeAttachment', { name: attachment.displayName })}
               isDisabled={add.isRunning}

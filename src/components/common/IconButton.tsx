@@ -13,6 +13,8 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ContentColor;
   isDisabled?: boolean;
+  /** In a `Row`, lines the icon up with the chevrons and leaves the text more room. */
+  isTrailing?: boolean;
 }
 
 export function IconButton({
@@ -21,13 +23,14 @@ export function IconButton({
   onPress,
   color,
   isDisabled,
+  isTrailing,
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
       aria-label={label}
       onPress={onPress}
       isDisabled={isDisabled}
-      style={[styles.button, isDisabled && styles.disabled]}
+      style={[styles.button, isTrailing && styles.trailing, isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={color} />
     </Touchable>
@@ -36,5 +39,6 @@ export function IconButton({
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  trailing: { marginHorizontal: -10 },
   disabled: { opacity: 0.35 },
 });

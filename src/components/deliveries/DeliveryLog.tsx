@@ -57,6 +57,7 @@ function DeliveryRow({ delivery, region, portfolio }: DeliveryRowProps): ReactEl
       ]}
       trailing={
         <IconButton
+          isTrailing
           icon="trash-can-outline"
           label={t('deliveries.log.deleteLabel', { name, date })}
           onPress={deletion.run}

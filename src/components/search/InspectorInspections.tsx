@@ -36,7 +36,12 @@ export function InspectorInspections({
               title={joinParts([name, company])}
               subtitle={t('common.counts.inspection', { count: inspections.length })}
               trailing={
-                <IconButton icon="close" label={t('search.allResults')} onPress={onClose} />
+                <IconButton
+                  isTrailing
+                  icon="close"
+                  label={t('search.allResults')}
+                  onPress={onClose}
+                />
               }
             />
           </Card>
