@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../common/Button';
 
 export type NextStep = 'openRecord' | 'addAnother';
@@ -22,6 +23,7 @@ export function SaveButtons({ canAddAnother, isSaving, onSave }: SaveButtonsProp
           label={t('certificate.saveAndAddAnother')}
           isDisabled={isSaving}
           onPress={() => onSave('addAnother')}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.button}
         />
       )}
@@ -29,6 +31,7 @@ export function SaveButtons({ canAddAnother, isSaving, onSave }: SaveButtonsProp
         label={t('common.save')}
         isLoading={isSaving}
         onPress={() => onSave('openRecord')}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.button}
       />
     </View>

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n/translate';
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { HeaderButton } from '../common/Header';
 import { Text } from '../common/Text';
 
@@ -20,7 +21,12 @@ export function PhotoViewerHeader({ title, onDelete }: PhotoViewerHeaderProps): 
     <SafeAreaView edges={['top', 'left', 'right']}>
       <View style={styles.header}>
         <HeaderButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
-        <Text variant="section" role="heading" style={styles.title}>
+        <Text
+          variant="section"
+          role="heading"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         <View style={styles.action}>

@@ -19,6 +19,7 @@ import { formatDate } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { type ConfirmOptions, useDialogs } from '../../providers/dialogsContext';
 import type { Backup } from '../../services/backup/readBackup';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 
 interface RestoreReviewProps {
   backup: Backup;
@@ -70,12 +71,14 @@ export function RestoreReview({ backup, fileName, pick }: RestoreReviewProps): R
         icon="backup-restore"
         isDisabled={pick.isRunning}
         onPress={confirmAndRestore.run}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       />
       {!isPhoneEmpty && (
         <Button
           label={t('backup.restore.backUpFirst')}
           variant="tonal"
           onPress={() => navigation.navigate('Backup', { kind: 'full' })}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         />
       )}
     </>
