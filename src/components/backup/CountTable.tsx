@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { BackupKind } from '../../domain/backup/backupFileName';
 import {
@@ -9,6 +9,7 @@ import {
 } from '../../domain/backup/backupSummary';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
 
@@ -19,15 +20,8 @@ interface CountTableProps {
   phoneCounts?: RecordCounts;
 }
 
-const MAX_INLINE_FONT_SCALE = 1.3;
-
-/** With large text, a label takes a line of its own above the counts. */
-function useIsStacked(): boolean {
-  return useWindowDimensions().fontScale > MAX_INLINE_FONT_SCALE;
-}
-
 function ColumnHeaders(): ReactElement {
-  const isStacked = useIsStacked();
+  const isStacked = useHasLargeText();
   return (
     <View aria-hidden style={styles.row}>
       {!isStacked && <View style={styles.label} />}
@@ -47,7 +41,8 @@ function CountRow({
   backupCounts,
   phoneCounts,
 }: CountTableProps & { tableName: SummaryTableName }): ReactElement {
-  const isStacked = useIsStacked();
+  // With large text, two counts leave no room for the label on their line.
+  const comparisonLabelStyle = useHasLargeText() ? styles.stackedLabel : styles.label;
   const label = t(`backup.contents.${tableName}`);
   const isOmitted = kind === 'light' && (tableName === 'photos' || tableName === 'attachments');
   const backupCount = isOmitted ? t('backup.contents.omitted') : backupCounts[tableName];
@@ -59,13 +54,13 @@ function CountRow({
 
   return (
     <View accessible role="group" aria-label={description} style={styles.row}>
-      <Text color="textSecondary" style={isStacked ? styles.stackedLabel : styles.label}>
+      <Text color="textSecondary" style={phoneCounts ? comparisonLabelStyle : styles.singleLabel}>
         {label}
       </Text>
       <Text
         variant={isOmitted ? 'body' : 'rowTitle'}
         color={isOmitted ? 'textSecondary' : 'text'}
-        style={styles.value}
+        style={phoneCounts && styles.value}
       >
         {backupCount}
       </Text>
@@ -90,11 +85,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     columnGap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
   label: { flex: 4 },
+  singleLabel: { flexGrow: 1 },
   stackedLabel: { width: '100%' },
   value: { flex: 3, textAlign: 'right' },
 });

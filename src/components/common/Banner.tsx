@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
 import { useTintStyles } from '../../theme/colorStyles';
@@ -8,6 +8,9 @@ import { radius, spacing } from '../../theme/metrics';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+// Scaled with the text. The action moves to a line of its own when it would leave less.
+const MIN_CONTENT_WIDTH = 190;
 
 interface BannerProps {
   tone: Tone;
@@ -19,9 +22,10 @@ interface BannerProps {
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
   const tintStyles = useTintStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.banner, tintStyles[tone]]}>
-      <View style={styles.content}>
+      <View style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
         <Icon name={icon} color={tone} />
         <View style={styles.text}>
           <Text variant="action" color={tone}>
@@ -54,7 +58,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     flexGrow: 1,
-    flexBasis: 190,
+    flexShrink: 1,
   },
   text: { flex: 1 },
 });

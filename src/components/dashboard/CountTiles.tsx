@@ -5,6 +5,7 @@ import { TILE_STATUSES, type TileStatus } from '../../domain/dashboard';
 import { useOpenInspectionList } from '../../hooks/useOpenInspectionList';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -24,16 +25,31 @@ const TILE_APPEARANCES = {
 function CountTile({ status, count }: { status: TileStatus; count: number }): ReactElement {
   const openInspectionList = useOpenInspectionList();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const name = t(`dashboard.tiles.${status}`);
   const { tone, icon } = TILE_APPEARANCES[status];
   const color = count === 0 ? 'neutral' : tone;
+  const cardProps = {
+    accessibilityLabel: t('dashboard.tileLabel', { name, count }),
+    onPress: () => openInspectionList(status),
+  };
 
+  // Three stacked tiles would fill the screen, so each takes a single line.
+  if (hasLargeText) {
+    return (
+      <Card {...cardProps} style={styles.row}>
+        <Icon name={icon} color={color} />
+        <Text variant="secondary" color="textSecondary" style={styles.rowName}>
+          {name}
+        </Text>
+        <Text variant="title" color={color}>
+          {count}
+        </Text>
+      </Card>
+    );
+  }
   return (
-    <Card
-      accessibilityLabel={t('dashboard.tileLabel', { name, count })}
-      onPress={() => openInspectionList(status)}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-    >
+    <Card {...cardProps} style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}>
       <View style={styles.countLine}>
         <Text variant="count" color={color}>
           {count}
@@ -60,5 +76,7 @@ export function CountTiles({ counts }: { counts: Record<TileStatus, number> }): 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, gap: 0, padding: spacing.md },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  rowName: { flex: 1 },
   countLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -10,6 +10,7 @@ import { describeCopyDeadline } from '../../i18n/describeTenantCopies';
 import { joinParts } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import { useToday } from '../../providers/todayContext';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Button } from '../common/Button';
 import { RowCard } from '../common/Card';
 import { Row } from '../common/Row';
@@ -26,6 +27,7 @@ interface PendingCopiesProps {
 export function PendingCopies({ inspection, copies }: PendingCopiesProps): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   const emailReports = useEmailReports();
   const [lastUnitId, setLastUnitId] = useState<string | null>(null);
   const email = useAction((unitId: string) => {
@@ -59,6 +61,8 @@ export function PendingCopies({ inspection, copies }: PendingCopiesProps): React
         onPress={() => email.run(unit.id)}
       />
     );
+    // A badge moves under the text when the layout is compact.
+    if (hasLargeText) return <Row key={unit.id} {...row} badge={emailButton} />;
     return <Row key={unit.id} {...row} trailing={emailButton} />;
   }
 

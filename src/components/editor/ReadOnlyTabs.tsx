@@ -1,6 +1,6 @@
 // The Checklist and Details tabs of a complete inspection.
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ChecklistItem } from '../../domain/checklistItem';
 import { groupBy } from '../../domain/collections';
@@ -9,6 +9,7 @@ import type { InspectionRecord } from '../../domain/records';
 import { formatDate } from '../../i18n/format';
 import { getRegistrationLabel } from '../../i18n/names';
 import { t } from '../../i18n/translate';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Banner } from '../common/Banner';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -39,12 +40,15 @@ interface ReadOnlyItemProps {
 }
 
 function ReadOnlyItem({ item, index, photos }: ReadOnlyItemProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const result = item.result ?? 'unanswered';
+  const pill = <Pill {...RESULT_APPEARANCES[result]} label={t(`labels.itemResult.${result}`)} />;
   return (
     <Card>
       <ItemHeading index={index} text={item.text} result={item.result}>
-        <Pill {...RESULT_APPEARANCES[result]} label={t(`labels.itemResult.${result}`)} />
+        {!hasLargeText && pill}
       </ItemHeading>
+      {hasLargeText && <View style={styles.stackedPill}>{pill}</View>}
       {item.note !== null && <Text color="textSecondary">{item.note}</Text>}
       {photos && (
         <PhotoStrip inspectionId={item.inspectionId} itemId={item.id} photos={photos} isReadOnly />
@@ -135,3 +139,7 @@ export function ReadOnlyDetails({ record }: { record: InspectionRecord }): React
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  stackedPill: { alignSelf: 'flex-start' },
+});

@@ -10,6 +10,7 @@ import { formatDate, formatList } from '../../i18n/format';
 import { getRegistrationLabel } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
 
@@ -30,11 +31,14 @@ interface DetailRowProps {
   value: string;
 }
 
-/** A value that does not fit beside its label moves under it. */
+/** A value that does not fit beside its label moves under it. With large text, all do. */
 function DetailRow({ label, value }: DetailRowProps): ReactElement {
+  const isStacked = useHasLargeText();
   return (
     <View accessible style={styles.row}>
-      <Text color="textSecondary">{label}</Text>
+      <Text color="textSecondary" style={isStacked && styles.stackedLabel}>
+        {label}
+      </Text>
       <Text variant="rowTitle" style={styles.value}>
         {value}
       </Text>
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  stackedLabel: { width: '100%' },
   value: { flexShrink: 1 },
   notes: { gap: spacing.xs, paddingHorizontal: 14, paddingVertical: spacing.md },
 });

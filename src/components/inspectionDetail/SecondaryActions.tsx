@@ -7,6 +7,7 @@ import { useReportActions } from '../../hooks/useReportActions';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
+import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
 import { IconDisc } from '../common/IconDisc';
@@ -16,7 +17,7 @@ import { EmailTenantButton } from '../report/EmailTenantButton';
 import type { DetailProps } from './detailProps';
 import { useRenewAction } from './useRenewAction';
 
-// Three tiles fit on the smallest phone. With larger text they wrap.
+// Three tiles fit on the smallest phone. With larger text they wrap, and then become rows.
 const MIN_TILE_WIDTH = 88;
 const DISC_SIZE = 40;
 
@@ -29,20 +30,21 @@ interface ActionTileProps {
 
 function ActionTile({ label, icon, isLoading, onPress }: ActionTileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const isRow = useHasLargeText();
   const { tones } = useTheme().colors;
   return (
     <Card
       accessibilityLabel={label}
       isBusy={isLoading}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={isRow ? styles.row : [styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
     >
       {isLoading ? (
         <ActivityIndicator aria-hidden color={tones.primary.color} style={styles.spinner} />
       ) : (
         <IconDisc icon={icon} size={DISC_SIZE} />
       )}
-      <Text variant="label" style={styles.label}>
+      <Text variant="label" style={isRow ? styles.rowLabel : styles.label}>
         {label}
       </Text>
     </Card>
@@ -80,6 +82,8 @@ export function SecondaryActions({ inspection, record, portfolio }: DetailProps)
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, alignItems: 'center', gap: 6, padding: 10 },
-  spinner: { height: DISC_SIZE },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
+  rowLabel: { flex: 1 },
+  spinner: { width: DISC_SIZE, height: DISC_SIZE },
   label: { textAlign: 'center' },
 });
