@@ -2,6 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { FakeDevice } from '../dev/fakes/fakeDevice';
+import { sqlJsPromise } from '../dev/fakes/fakeSqlConnection';
 import { seedDevice } from '../dev/seedDevice';
 import { App } from '../src/App';
 import type { Records } from '../src/domain/records';
@@ -37,6 +38,7 @@ export async function flushUpdates() {
 
 /** Starts the whole app on the device as it is. A new `FakeDevice` gives a first launch. */
 export async function launchApp(device: FakeDevice) {
+  await sqlJsPromise;
   render(<App device={device} />);
   await flushUpdates();
 }

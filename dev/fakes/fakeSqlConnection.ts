@@ -3,7 +3,8 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 
 import type { SqlConnection, SqlValue } from '../../src/device/sqlConnection';
 
-const sqlJsPromise = initSqlJs();
+/** Compiling the WebAssembly takes real time, which fake timers do not skip. */
+export const sqlJsPromise = initSqlJs();
 
 function toSqlValue(value: SqlValue | Uint8Array): SqlValue {
   if (typeof value === 'object' && value !== null) throw new Error('Unsupported column type: BLOB');
