@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import './coveredScreens.css';
 
 import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
 
 import { App } from '../../src/App';
 import type { FakeDevice } from '../fakes/fakeDevice';
@@ -19,6 +20,9 @@ declare global {
     beforePreviewLaunch?: (device: FakeDevice) => Promise<void> | void;
   }
 }
+
+// react-native-web lacks this function, which a sheet's input calls on blur to track the keyboard.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
 
 async function startPreview(): Promise<void> {
   const device = createPreviewDevice();
