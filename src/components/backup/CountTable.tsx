@@ -7,9 +7,9 @@ import {
   SUMMARY_TABLE_NAMES,
   type SummaryTableName,
 } from '../../domain/backup/backupSummary';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
-import { useHasLargeText } from '../../theme/useHasLargeText';
 import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
 

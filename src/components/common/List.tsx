@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import {
   type ReactElement,
   startTransition,
+  useContext,
   useEffect,
   useEffectEvent,
   useRef,
@@ -10,6 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { HasFooterContext } from '../../providers/footerContext';
 import { readableColumn, spacing } from '../../theme/metrics';
 
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
@@ -49,6 +51,7 @@ export function List<Item>({
   ...props
 }: ListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  const hasFooter = useContext(HasFooterContext);
   const isMotionReduced = useReducedMotion();
   // The first frame renders only the visible rows.
   const [drawDistance, setDrawDistance] = useState(0);
@@ -83,7 +86,7 @@ export function List<Item>({
         // Also ends the editing of an input before its row can be recycled.
         keyboardDismissMode="on-drag"
         renderScrollComponent={hasInputs ? InputScrollView : undefined}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={hasFooter ? styles.contentAboveFooter : styles.content}
       />
     </View>
   );
@@ -97,5 +100,6 @@ export function CardGap(): ReactElement {
 const styles = StyleSheet.create({
   column: { ...readableColumn, flex: 1 },
   content: { padding: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  contentAboveFooter: { padding: spacing.lg },
   gap: { height: spacing.md },
 });

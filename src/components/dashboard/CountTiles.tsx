@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { TILE_STATUSES, type TileStatus } from '../../domain/dashboard';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useOpenInspectionList } from '../../hooks/useOpenInspectionList';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
-import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { findNoteError } from '../../domain/draftContent';
 import type { Photo } from '../../domain/photo';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { t } from '../../i18n/translate';
 import type { DraftStore } from '../../services/draftStore';
 import { spacing } from '../../theme/metrics';
@@ -30,6 +31,7 @@ export function ItemEvidence({
   photos,
   hasFailed,
 }: ItemEvidenceProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const [isNoteRequested, setIsNoteRequested] = useState(false);
   // The tapped result shows first, and the field follows.
   const isNotePrompted = useDeferredValue(hasFailed);
@@ -53,7 +55,7 @@ export function ItemEvidence({
       )}
       {photos && <PhotoStrip {...photoTarget} photos={photos} isReadOnly={false} />}
       {(!isNoteShown || !photos) && (
-        <View style={styles.links}>
+        <View style={[styles.links, !hasLargeText && styles.overlapping]}>
           {!isNoteShown && (
             <Button
               variant="link"
@@ -70,12 +72,12 @@ export function ItemEvidence({
 }
 
 const styles = StyleSheet.create({
-  // The touch targets overlap the card's gap and padding.
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: spacing.md,
-    marginVertical: -10,
     marginLeft: -spacing.xs,
   },
+  // The touch targets overlap the card's gap and padding, unless their text fills them.
+  overlapping: { marginVertical: -10 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { CalendarDate } from '../../domain/dates';
 import type { InspectionEntry } from '../../domain/portfolio';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useReminderDates } from '../../hooks/useReminderDates';
 import { useReminderStatus } from '../../hooks/useReminderStatus';
 import { useSettings } from '../../hooks/useSettings';
@@ -10,7 +11,6 @@ import { formatDate, formatList } from '../../i18n/format';
 import { getRegistrationLabel } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
-import { useHasLargeText } from '../../theme/useHasLargeText';
 import { RowCard } from '../common/Card';
 import { Text } from '../common/Text';
 

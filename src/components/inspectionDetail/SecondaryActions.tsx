@@ -3,11 +3,11 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 
 import { getPrimaryAction } from '../../domain/inspectionActions';
 import { canRenew } from '../../domain/renewalChain';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useReportActions } from '../../hooks/useReportActions';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { useTheme } from '../../theme/theme';
-import { useHasLargeText } from '../../theme/useHasLargeText';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
 import { IconDisc } from '../common/IconDisc';
