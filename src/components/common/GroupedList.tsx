@@ -37,21 +37,20 @@ interface GroupedListProps<Item> {
   groups: readonly ListGroup<Item>[];
   renderItem: (item: Item) => ReactElement;
   scrollResetKey?: string;
-  isBehindKeyboard?: boolean;
 }
 
 /** A virtualized list with a heading, a count and a card for each group that has items. */
 export function GroupedList<Item extends { id: string }>({
   groups,
   renderItem,
-  ...listProps
+  scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
   return (
     <List
-      {...listProps}
       data={groups.flatMap(createRows)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
+      scrollResetKey={scrollResetKey}
       renderItem={({ item: row, index }) =>
         row.type === 'heading' ? (
           <View style={[styles.heading, index > 0 && styles.laterHeading]}>

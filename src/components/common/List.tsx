@@ -38,8 +38,6 @@ type ListProps<Item> = Pick<
   scrollTarget?: { index: number; requestId: number };
   /** Keeps a row's focused input above the keyboard. */
   hasInputs?: boolean;
-  /** The rows that the keyboard covers take the place of off-screen rows until the first scroll. */
-  isBehindKeyboard?: boolean;
 };
 
 /** A virtualized screen body. Rows are recycled, so a part that keeps state needs its item's key. */
@@ -47,7 +45,6 @@ export function List<Item>({
   scrollResetKey,
   scrollTarget,
   hasInputs = false,
-  isBehindKeyboard = false,
   ...props
 }: ListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -55,7 +52,6 @@ export function List<Item>({
   const isMotionReduced = useReducedMotion();
   // The first frame renders only the visible rows.
   const [drawDistance, setDrawDistance] = useState(0);
-  const renderOffScreenRows = (): void => startTransition(() => setDrawDistance(DRAW_DISTANCE));
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -78,8 +74,7 @@ export function List<Item>({
         ref={listRef}
         drawDistance={drawDistance}
         overrideProps={OVERRIDE_PROPS}
-        onLoad={isBehindKeyboard ? undefined : renderOffScreenRows}
-        onScroll={drawDistance === 0 ? renderOffScreenRows : undefined}
+        onLoad={() => startTransition(() => setDrawDistance(DRAW_DISTANCE))}
         // In a sorted list, keeping the position would hide a row that is inserted at the top.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

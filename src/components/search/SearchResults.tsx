@@ -53,7 +53,6 @@ export const SearchResults = memo(function SearchResults({
     <GroupedList
       groups={groups}
       scrollResetKey={searchText}
-      isBehindKeyboard
       renderItem={(result) => (
         <SearchResultRow result={result} onSelectInspector={onSelectInspector} />
       )}
