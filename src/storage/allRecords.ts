@@ -5,7 +5,7 @@ import type { RecordCounts } from '../domain/backup/backupSummary';
 import type { Records } from '../domain/records';
 
 import type { Db } from './database';
-import { selectAsJson } from './jsonRow';
+import { readTable } from './jsonRow';
 import { getLandlord, saveLandlord } from './landlordRepository';
 import {
   attachments,
@@ -20,14 +20,6 @@ import {
 
 // Bounds the JSON text that is in memory at a time.
 const ROWS_PER_STATEMENT = 500;
-
-async function readTable<Table extends SQLiteTable>(
-  db: Db,
-  table: Table,
-): Promise<Table['$inferSelect'][]> {
-  const results = await db.select({ row: selectAsJson(getTableColumns(table)) }).from(table);
-  return results.map(({ row }) => row);
-}
 
 /**
  * Passes the rows as one JSON parameter, which SQLite unpacks natively. Drizzle's `values`

@@ -1,17 +1,14 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import type { Delivery } from '../domain/delivery';
 
 import type { Db } from './database';
 import { insertRows } from './insertRows';
-import { selectAsJson } from './jsonRow';
+import { readTable } from './jsonRow';
 import { deliveries } from './schema';
 
 export async function listDeliveries(db: Db): Promise<Delivery[]> {
-  const rows = await db
-    .select({ delivery: selectAsJson(getTableColumns(deliveries)) })
-    .from(deliveries);
-  return rows.map((row) => row.delivery);
+  return readTable(db, deliveries);
 }
 
 export async function insertDeliveries(db: Db, rows: readonly Delivery[]): Promise<void> {

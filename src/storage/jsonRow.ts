@@ -1,5 +1,8 @@
-import { Column, is, type SQL, sql } from 'drizzle-orm';
+import { Column, getTableColumns, is, type SQL, sql } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Db } from './database';
 
 type Field = Column | SQL;
 
@@ -21,4 +24,13 @@ export function selectAsJson<Fields extends Record<string, Field>>(
   return sql`json_object(${sql.join(pairs, sql`, `)})`.mapWith(
     (json: string) => JSON.parse(json) as SelectResultFields<Fields>,
   );
+}
+
+/** Reads every row of `table` through `selectAsJson`. */
+export async function readTable<Table extends SQLiteTable>(
+  db: Db,
+  table: Table,
+): Promise<Table['$inferSelect'][]> {
+  const results = await db.select({ row: selectAsJson(getTableColumns(table)) }).from(table);
+  return results.map(({ row }) => row);
 }
