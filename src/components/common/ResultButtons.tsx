@@ -1,6 +1,7 @@
 import { type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useDevice } from '../../providers/servicesContext';
 import type { Tone } from '../../theme/colors';
 import { radius, spacing } from '../../theme/metrics';
@@ -80,8 +81,7 @@ export function ResultButtons<Value extends string>({
   hasEqualWidths = false,
 }: ResultButtonsProps<Value>): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const canShareEqually = width / fontScale >= MIN_EQUAL_WIDTHS_WINDOW_WIDTH;
+  const canShareEqually = !useIsCompactLayout(MIN_EQUAL_WIDTHS_WINDOW_WIDTH);
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>

@@ -59,8 +59,8 @@ interface CoverageMatrixProps {
 
 /** One row per unit, and one column per standard type. */
 export function CoverageMatrix({ rows, region, onPressCell }: CoverageMatrixProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasWideCells = width / fontScale < MIN_FOUR_COLUMN_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const hasWideCells = useIsCompactLayout(MIN_FOUR_COLUMN_WIDTH);
   const hasInlineLabels =
     !useIsCompactLayout() &&
     rows.every(({ unit }) => unit !== null && unit.label.length <= MAX_INLINE_LABEL_LENGTH);
