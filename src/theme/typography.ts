@@ -28,6 +28,7 @@ export const typography = StyleSheet.create({
   secondary: { fontFamily: 'Inter_400Regular', fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: 'Inter_600SemiBold', fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: 'Inter_400Regular', fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: 'Inter_600SemiBold', fontSize: 11, lineHeight: 16 },
 });
 
 /** Text in headers and other bars grows less than content, to leave the content room. */
