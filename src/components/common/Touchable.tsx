@@ -31,6 +31,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   const { colors } = useTheme();
   const isInert = useContext(IsInertContext);
+  const restingStyle = [styles.touchable, style];
   return (
     <Pressable
       {...props}
@@ -39,11 +40,12 @@ export function Touchable({
       focusable={!isInert}
       onPress={() => onPress()}
       android_ripple={{ color: colors.pressed, foreground: true }}
-      style={({ pressed }) => [
-        styles.touchable,
-        style,
-        pressed && Platform.OS !== 'android' && styles.pressed,
-      ]}
+      // A style function renders the control on each press and release. The ripple needs neither.
+      style={
+        Platform.OS === 'android'
+          ? restingStyle
+          : ({ pressed }) => [restingStyle, pressed && styles.pressed]
+      }
     />
   );
 }
