@@ -1,6 +1,11 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** False in the first render. The render that follows is interruptible, so input comes first. */
+/**
+ * False in the first render. The render that follows is interruptible, so input comes first.
+ * `useDeferredValue` would skip its initial value in a component that is itself mounted late.
+ */
 export function useIsPastFirstFrame(): boolean {
-  return useDeferredValue(true, false);
+  const [isPastFirstFrame, setIsPastFirstFrame] = useState(false);
+  useEffect(() => startTransition(() => setIsPastFirstFrame(true)), []);
+  return isPastFirstFrame;
 }

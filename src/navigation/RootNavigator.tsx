@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useHasCompletedOnboarding } from '../hooks/useSettings';
+import { ScreenOpeningProvider } from '../providers/ScreenOpeningProvider';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { UpcomingScreen } from '../screens/dashboard/UpcomingScreen';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+      screenLayout={({ children }) => <ScreenOpeningProvider>{children}</ScreenOpeningProvider>}
     >
       {hasCompletedOnboarding ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />

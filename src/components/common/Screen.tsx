@@ -9,6 +9,7 @@ import {
   HasFooterContext,
   ReportFooterHeightContext,
 } from '../../providers/footerContext';
+import { IsScreenOpeningContext } from '../../providers/screenOpeningContext';
 import { readableColumn, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 
@@ -29,8 +30,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The frame of every screen. Its body is a `ScrollContent`, a `FormContent` or a list. */
-export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+function BodyAndFooter({ footer, children }: Omit<ScreenProps, 'header'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [measuredHeight, setMeasuredHeight] = useState(0);
@@ -39,8 +39,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <View style={styles.screen}>
-      {header}
+    <>
       <View style={[styles.body, sideInsets]}>
         <HasFooterContext value={Boolean(footer)}>
           <FooterHeightContext value={footerHeight}>{children}</FooterHeightContext>
@@ -58,6 +57,18 @@ export function Screen({ header, footer, children }: ScreenProps): ReactElement 
           </View>
         </KeyboardStickyView>
       )}
+    </>
+  );
+}
+
+/** The frame of every screen. Its body is a `ScrollContent`, a `FormContent` or a list. */
+export function Screen({ header, footer, children }: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const isOpening = useContext(IsScreenOpeningContext);
+  return (
+    <View style={styles.screen}>
+      {header}
+      {!isOpening && <BodyAndFooter footer={footer}>{children}</BodyAndFooter>}
     </View>
   );
 }

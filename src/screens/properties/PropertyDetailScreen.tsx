@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo } from 'react';
 
-import { Deferred } from '../../components/common/Deferred';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -38,14 +37,12 @@ function PropertyDetail({ property }: { property: PropertyEntry }): ReactElement
       header={<PropertyHeader property={property} />}
       footer={<NewInspectionButton preset={{ propertyId: property.id }} />}
     >
-      <Deferred>
-        <ScrollContent>
-          <CoverageMatrix rows={rows} region={property.region} onPressCell={openCell} />
-          <UnitsSection property={property} rows={rows} />
-          <WholePropertySection property={property} />
-          <AboutPropertySection property={property} />
-        </ScrollContent>
-      </Deferred>
+      <ScrollContent>
+        <CoverageMatrix rows={rows} region={property.region} onPressCell={openCell} />
+        <UnitsSection property={property} rows={rows} />
+        <WholePropertySection property={property} />
+        <AboutPropertySection property={property} />
+      </ScrollContent>
     </Screen>
   );
 }

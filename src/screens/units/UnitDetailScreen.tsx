@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Deferred } from '../../components/common/Deferred';
 import { FallbackScreen } from '../../components/common/QueryFallback';
 import { Screen } from '../../components/common/Screen';
 import { ScrollContent } from '../../components/common/ScrollContent';
@@ -23,23 +22,21 @@ export function UnitDetailScreen({ route }: RootScreenProps<'UnitDetail'>): Reac
   const preset = { propertyId: unit.propertyId, unitId: unit.id };
   return (
     <Screen header={<UnitHeader unit={unit} />} footer={<NewInspectionButton preset={preset} />}>
-      <Deferred>
-        <ScrollContent>
-          <TenantSection unit={unit} />
-          <Section title={t('units.detail.inspections')}>
-            {unit.inspections.length > 0 ? (
-              <InspectionRows inspections={unit.inspections} />
-            ) : (
-              <NoInspectionsCard title={t('units.detail.noInspections')} preset={preset} />
-            )}
-          </Section>
-          {unit.coveringInspections.length > 0 && (
-            <Section title={t('labels.wholeProperty')}>
-              <InspectionRows inspections={unit.coveringInspections} />
-            </Section>
+      <ScrollContent>
+        <TenantSection unit={unit} />
+        <Section title={t('units.detail.inspections')}>
+          {unit.inspections.length > 0 ? (
+            <InspectionRows inspections={unit.inspections} />
+          ) : (
+            <NoInspectionsCard title={t('units.detail.noInspections')} preset={preset} />
           )}
-        </ScrollContent>
-      </Deferred>
+        </Section>
+        {unit.coveringInspections.length > 0 && (
+          <Section title={t('labels.wholeProperty')}>
+            <InspectionRows inspections={unit.coveringInspections} />
+          </Section>
+        )}
+      </ScrollContent>
     </Screen>
   );
 }
