@@ -18,6 +18,17 @@ async function searchFor(page, text: string) {
   await page.getByRole('searchbox').fill(text);
 }
 
+async function deleteInspection(page, name: RegExp) {
+  await pressButton(page, name);
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Delete/);
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+}
+
 async function openInspectionList(page) {
   await openTab(page, 'Inspections');
 }
@@ -71,8 +82,28 @@ const dashboardScreenScenes: Scene[] = [
 const searchScenes: Scene[] = [
   { name: 'search-prompt', data: 'sample', open: openSearch },
   { name: 'search', data: 'sample', isMain: true, open: (page) => searchFor(page, 'weaver') },
+  { name: 'search-capped', data: 'sample', open: (page) => searchFor(page, 'al') },
   { name: 'search-long', data: 'long', open: (page) => searchFor(page, 'weaver') },
   { name: 'search-no-results', data: 'sample', open: (page) => searchFor(page, 'windmill') },
+  {
+    name: 'search-group',
+    data: 'sample',
+    isMain: true,
+    open: async (page) => {
+      await searchFor(page, 'alder');
+      await pressButton(page, /^See all \d+: Inspections$/);
+    },
+  },
+  {
+    name: 'search-none-left',
+    data: 'sample',
+    open: async (page) => {
+      await searchFor(page, 'anand');
+      await pressButton(page, /2 inspections$/);
+      await deleteInspection(page, /^EPC/);
+      await deleteInspection(page, /^HMO licence/);
+    },
+  },
   {
     name: 'search-inspector',
     data: 'sample',

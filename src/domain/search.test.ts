@@ -1,7 +1,7 @@
 import { buildInspection, buildProperty, buildUnit } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
 
-import { createSearchIndex, findSearchResults } from './search';
+import { createSearchIndex, filterByInspector, findSearchResults } from './search';
 
 function searchRecords(records, query: string) {
   return findSearchResults(createSearchIndex(buildPortfolio(records)), query);
@@ -91,4 +91,16 @@ test('treats two spellings of a name as one inspector', () => {
   const results = searchRecords({ inspections }, 'sian');
 
   expect(results.map(({ kind }) => kind)).toEqual(['inspection', 'inspection', 'inspector']);
+});
+
+test.each([
+  ['another spelling', { inspectorName: "sian o'brien", inspectorCompany: 'Hale' }, 1],
+  ['another company', { inspectorName: 'Siân O’Brien', inspectorCompany: 'Okafor' }, 0],
+  ['no company', { inspectorName: 'Siân O’Brien', inspectorCompany: null }, 0],
+])('filters by an inspector with %s', (_description, inspector, expectedCount) => {
+  const { inspections } = buildPortfolio({
+    inspections: [buildInspection({ inspectorName: 'Siân O’Brien', inspectorCompany: 'Hale' })],
+  });
+
+  expect(filterByInspector(inspections, inspector)).toHaveLength(expectedCount);
 });

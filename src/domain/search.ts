@@ -11,21 +11,22 @@ import { normalizeSearchText, splitSearchWords } from './searchText';
 import type { InspectionStatus } from './status';
 import type { Unit } from './unit';
 
-export const SEARCH_KINDS = ['property', 'unit', 'inspection', 'inspector'] as const;
+const SEARCH_KINDS = ['property', 'unit', 'inspection', 'inspector'] as const;
+export type SearchKind = (typeof SEARCH_KINDS)[number];
 
-/** A name and company pair, as it is spelled on the newest of its inspections. */
-export interface InspectorEntry {
-  name: string | null;
-  company: string | null;
-  inspections: InspectionEntry[];
-}
+export type InspectorNames = Pick<InspectionEntry, 'inspectorName' | 'inspectorCompany'>;
 
 export type SearchResult = { id: string } & (
   | { kind: 'property'; property: PropertyEntry }
   | { kind: 'unit'; unit: Unit; property: PropertyEntry }
   | { kind: 'inspection'; inspection: InspectionEntry }
-  | { kind: 'inspector'; inspector: InspectorEntry }
+  | { kind: 'inspector'; inspector: InspectorNames; inspectionCount: number }
 );
+
+export interface SearchGroup {
+  kind: SearchKind;
+  results: SearchResult[];
+}
 
 export interface SearchIndexEntry {
   result: SearchResult;
@@ -85,19 +86,25 @@ function indexInspections(inspections: readonly InspectionEntry[]): SearchIndexE
   );
 }
 
+/** The same for all spellings of a name and company that search treats as equal. */
+function getInspectorId({ inspectorName, inspectorCompany }: InspectorNames): string {
+  return normalizeFields([inspectorName, inspectorCompany]);
+}
+
+/** An inspector is spelled as on the newest of their inspections. */
 function indexInspectors(inspections: readonly InspectionEntry[]): SearchIndexEntry[] {
-  const inspectionsByInspector = groupBy(inspections, (inspection) =>
-    normalizeFields([inspection.inspectorName, inspection.inspectorCompany]),
-  );
+  const inspectionsByInspector = groupBy(inspections, getInspectorId);
   inspectionsByInspector.delete('');
 
   return Array.from(inspectionsByInspector, ([id, group]) => {
     const inspector = {
-      name: group[0]?.inspectorName ?? null,
-      company: group[0]?.inspectorCompany ?? null,
-      inspections: group,
+      inspectorName: group[0]?.inspectorName ?? null,
+      inspectorCompany: group[0]?.inspectorCompany ?? null,
     };
-    return { result: { kind: 'inspector', id, inspector }, normalizedText: id };
+    return {
+      result: { kind: 'inspector', id, inspector, inspectionCount: group.length },
+      normalizedText: id,
+    };
   });
 }
 
@@ -135,12 +142,18 @@ export function findSearchResults(
   return [...phraseMatches, ...wordMatches];
 }
 
-export function findInspector(
-  index: readonly SearchIndexEntry[],
-  inspectorId: string,
-): InspectorEntry | null {
-  for (const { result } of index) {
-    if (result.kind === 'inspector' && result.id === inspectorId) return result.inspector;
-  }
-  return null;
+/** Omits a kind without results. */
+export function groupSearchResults(results: readonly SearchResult[]): SearchGroup[] {
+  const resultsByKind = groupBy(results, (result) => result.kind);
+  return SEARCH_KINDS.map((kind) => ({ kind, results: resultsByKind.get(kind) ?? [] })).filter(
+    (group) => group.results.length > 0,
+  );
+}
+
+export function filterByInspector(
+  inspections: readonly InspectionEntry[],
+  inspector: InspectorNames,
+): InspectionEntry[] {
+  const inspectorId = getInspectorId(inspector);
+  return inspections.filter((inspection) => getInspectorId(inspection) === inspectorId);
 }

@@ -17,6 +17,8 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { AuditPackScreen } from '../screens/properties/AuditPackScreen';
 import { PropertyDetailScreen } from '../screens/properties/PropertyDetailScreen';
 import { PropertyFormScreen } from '../screens/properties/PropertyFormScreen';
+import { InspectorScreen } from '../screens/search/InspectorScreen';
+import { SearchGroupScreen } from '../screens/search/SearchGroupScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { LandlordFormScreen } from '../screens/settings/LandlordFormScreen';
@@ -47,6 +49,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="SearchGroup" component={SearchGroupScreen} />
+      <Stack.Screen name="Inspector" component={InspectorScreen} />
       <Stack.Screen name="Upcoming" component={UpcomingScreen} />
       <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
       <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />

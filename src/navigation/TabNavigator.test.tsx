@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildInspection, buildProperty } from '../../dev/builders';
 import { advanceTime, renderApp } from '../../test/renderApp';
-import { pressButton } from '../../test/userActions';
+import { openTab, pressButton } from '../../test/userActions';
 
 const RECORDS = {
   properties: [buildProperty()],
@@ -39,4 +39,33 @@ test('keeps the filter of a tab that was opened before its turn', async () => {
   await waitForBackgroundTabs();
 
   expect(screen.getByRole('button', { name: 'Status: Overdue' })).toBeOnTheScreen();
+});
+
+test('marks only the open tab as selected', async () => {
+  await renderApp(RECORDS);
+
+  await openTab('Settings');
+
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Settings');
+});
+
+test('keeps a tab’s filter during a visit to another tab', async () => {
+  await renderApp(RECORDS);
+  await pressButton(/^Overdue:/);
+  await openTab('Settings');
+
+  await openTab('Inspections');
+
+  expect(screen.getByRole('button', { name: 'Status: Overdue' })).toBeOnTheScreen();
+});
+
+test('does not bring back a cleared filter after a visit to another tab', async () => {
+  await renderApp(RECORDS);
+  await pressButton(/^Overdue:/);
+  await pressButton('Clear filters');
+  await openTab('Settings');
+
+  await openTab('Inspections');
+
+  expect(screen.queryByRole('button', { name: 'Status: Overdue' })).toBeNull();
 });

@@ -6,6 +6,7 @@ import type { CalendarDate } from '../domain/dates';
 import type { InspectionSubject } from '../domain/inspection';
 import type { StandardType } from '../domain/inspectionType';
 import type { Region } from '../domain/region';
+import type { InspectorNames, SearchKind } from '../domain/search';
 import type { InspectionStatus } from '../domain/status';
 
 // React Navigation requires type aliases, not interfaces, for parameter lists.
@@ -23,6 +24,8 @@ export type RootParams = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Search: undefined;
+  SearchGroup: { kind: SearchKind; searchText: string };
+  Inspector: InspectorNames;
   Upcoming: undefined;
 
   PropertyForm: { propertyId: string } | undefined;

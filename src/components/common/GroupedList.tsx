@@ -36,21 +36,18 @@ function createRows<Item extends { id: string }>({
 interface GroupedListProps<Item> {
   groups: readonly ListGroup<Item>[];
   renderItem: (item: Item) => ReactElement;
-  scrollResetKey?: string;
 }
 
 /** A virtualized list with a heading, a count and a card for each group that has items. */
 export function GroupedList<Item extends { id: string }>({
   groups,
   renderItem,
-  scrollResetKey,
 }: GroupedListProps<Item>): ReactElement {
   return (
     <List
       data={groups.flatMap(createRows)}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      scrollResetKey={scrollResetKey}
       renderItem={({ item: row, index }) =>
         row.type === 'heading' ? (
           <View style={[styles.heading, index > 0 && styles.laterHeading]}>

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useContext } from 'react';
+import { type ReactElement, type Ref, useContext } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -18,9 +18,13 @@ function useContentProps(): ScrollViewProps {
   };
 }
 
+interface ScrollContentProps extends Pick<ScrollViewProps, 'children' | 'keyboardDismissMode'> {
+  ref?: Ref<ScrollView>;
+}
+
 /** Stacks its children in a padded column. With text inputs, use `FormContent`. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
-  return <ScrollView {...useContentProps()}>{children}</ScrollView>;
+export function ScrollContent(props: ScrollContentProps): ReactElement {
+  return <ScrollView {...useContentProps()} {...props} />;
 }
 
 interface InputScrollViewProps extends ScrollViewProps {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { DashboardSummary } from '../../domain/dashboard';
 import { useOpenInspectionList } from '../../hooks/useOpenInspectionList';
 import { t } from '../../i18n/translate';
+import { CappedSection } from '../common/CappedSection';
 import { DueCopyRow } from '../deliveries/DueCopyRow';
 import { InspectionRow } from '../inspections/InspectionRow';
 
-import { CappedSection } from './CappedSection';
 import { DraftRow } from './DraftRow';
 import { MissingRecordsRow } from './MissingRecordsRow';
 

@@ -13,12 +13,13 @@ import { useInspectionFilters } from '../../hooks/useInspectionFilters';
 import { t } from '../../i18n/translate';
 import { spacing } from '../../theme/metrics';
 import { Button } from '../common/Button';
+import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
 import { Text } from '../common/Text';
+import { InspectionRow } from '../inspections/InspectionRow';
 
 import { FilterBar } from './FilterBar';
-import { InspectionResults } from './InspectionResults';
 
 export function FilteredInspections({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const [filters, setFilters] = useInspectionFilters(portfolio);
@@ -56,8 +57,9 @@ export function FilteredInspections({ portfolio }: { portfolio: Portfolio }): Re
     );
   }
   return (
-    <InspectionResults
-      inspections={inspections}
+    <CardList
+      items={inspections}
+      renderRow={(inspection) => <InspectionRow inspection={inspection} />}
       scrollResetKey={JSON.stringify(filters)}
       header={
         <View style={!isFiltered && styles.unfilteredHeader}>

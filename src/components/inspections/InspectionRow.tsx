@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import type { CalendarDate } from '../../domain/dates';
 import type { InspectionEntry } from '../../domain/portfolio';
 import { describeDaysLeft, describeInspection } from '../../i18n/describeInspection';
 import { getInspectionName, getTargetName } from '../../i18n/names';
 import { useToday } from '../../providers/todayContext';
-import { Row, type RowContentProps } from '../common/Row';
+import { Row } from '../common/Row';
 
 import { TYPE_ICONS } from './appearance';
 import { StatusPill } from './StatusPill';
@@ -21,37 +20,32 @@ interface InspectionRowProps {
   detail?: string;
 }
 
-export function getInspectionRowContent(
-  { inspection, isTargetHidden = false, hasCountdown = false, detail }: InspectionRowProps,
-  today: CalendarDate,
-): RowContentProps {
-  const { status, expiryDate } = inspection;
+/** Opens Inspection Detail. */
+export function InspectionRow({
+  inspection,
+  isTargetHidden = false,
+  hasCountdown = false,
+  detail,
+}: InspectionRowProps): ReactElement {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { id: inspectionId, status, expiryDate } = inspection;
   const hasDateWarning = status === 'overdue' || status === 'expiring';
   const countdown =
     hasCountdown && hasDateWarning && expiryDate !== null
       ? describeDaysLeft(expiryDate, today)
       : undefined;
 
-  return {
-    icon: TYPE_ICONS[inspection.type],
-    title: getInspectionName(inspection, inspection.property.region),
-    subtitle: [
-      isTargetHidden ? null : getTargetName(inspection),
-      countdown === undefined ? describeInspection(inspection, today) : null,
-      detail ?? null,
-    ],
-    badge: <StatusPill status={status} label={countdown} />,
-  };
-}
-
-/** Opens Inspection Detail. */
-export function InspectionRow(props: InspectionRowProps): ReactElement {
-  const navigation = useNavigation();
-  const today = useToday();
-  const inspectionId = props.inspection.id;
   return (
     <Row
-      {...getInspectionRowContent(props, today)}
+      icon={TYPE_ICONS[inspection.type]}
+      title={getInspectionName(inspection, inspection.property.region)}
+      subtitle={[
+        isTargetHidden ? null : getTargetName(inspection),
+        countdown === undefined ? describeInspection(inspection, today) : null,
+        detail ?? null,
+      ]}
+      badge={<StatusPill status={status} label={countdown} />}
       onPress={() => navigation.navigate('InspectionDetail', { inspectionId })}
     />
   );

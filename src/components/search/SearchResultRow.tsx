@@ -1,24 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { SearchResult } from '../../domain/search';
 import { joinParts } from '../../i18n/format';
 import { formatAddress, getTargetName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
-import { useToday } from '../../providers/todayContext';
 import { Row } from '../common/Row';
-import { getInspectionRowContent } from '../inspections/InspectionRow';
+import { InspectionRow } from '../inspections/InspectionRow';
 
-interface SearchResultRowProps {
-  result: SearchResult;
-  onSelectInspector: (inspectorId: string) => void;
-}
-
-/** Every kind is a `Row`, so that the list can recycle a row for a result of another kind. */
-export function SearchResultRow({ result, onSelectInspector }: SearchResultRowProps): ReactElement {
+export function SearchResultRow({ result }: { result: SearchResult }): ReactElement {
   const navigation = useNavigation();
-  const today = useToday();
   switch (result.kind) {
     case 'property':
       return (
@@ -41,24 +32,16 @@ export function SearchResultRow({ result, onSelectInspector }: SearchResultRowPr
     case 'inspection': {
       const { inspectorName, inspectorCompany, certificateRef } = result.inspection;
       const detail = joinParts([inspectorCompany ?? inspectorName, certificateRef]);
-      return (
-        <Row
-          {...getInspectionRowContent({ inspection: result.inspection, detail }, today)}
-          onPress={() => navigation.navigate('InspectionDetail', { inspectionId: result.id })}
-        />
-      );
+      return <InspectionRow inspection={result.inspection} detail={detail} />;
     }
     case 'inspector': {
-      const { name, company, inspections } = result.inspector;
+      const { inspector, inspectionCount } = result;
       return (
         <Row
           icon="account-hard-hat"
-          title={joinParts([name, company])}
-          subtitle={t('common.counts.inspection', { count: inspections.length })}
-          onPress={() => {
-            Keyboard.dismiss();
-            onSelectInspector(result.id);
-          }}
+          title={joinParts([inspector.inspectorName, inspector.inspectorCompany])}
+          subtitle={t('common.counts.inspection', { count: inspectionCount })}
+          onPress={() => navigation.navigate('Inspector', inspector)}
         />
       );
     }

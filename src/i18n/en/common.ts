@@ -13,6 +13,8 @@ export const common = {
   openSettings: 'Open settings',
   retry: 'Retry',
   save: 'Save',
+  seeAll: 'See all {{count}}',
+  seeAllLabel: '{{label}}: {{section}}',
   share: 'Share',
   undo: 'Undo',
   chooseDate: 'Choose a date',

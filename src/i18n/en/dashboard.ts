@@ -13,8 +13,6 @@ export const dashboard = {
   },
   tiles: { overdue: 'Overdue', expiring: 'Expiring soon', all: 'Total' },
   tileLabel: '{{name}}: {{count}}',
-  seeAll: 'See all {{count}}',
-  seeAllLabel: '{{label}}: {{section}}',
   attention: 'Needs attention',
   drafts: 'In progress',
   resume: 'Resume',

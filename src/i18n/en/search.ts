@@ -3,7 +3,8 @@ export const search = {
   placeholder: 'Search properties, inspections, people',
   inputPlaceholder: 'Name, address or reference',
   clear: 'Clear search',
-  allResults: 'Back to all results',
+  resultsFor: 'Results for “{{searchText}}”',
+  inspectorSubtitle: 'Inspections, newest first',
   prompt: {
     title: 'Find any record',
     message: 'Search by address, tenant, inspection type, certificate reference or inspector.',
@@ -11,6 +12,10 @@ export const search = {
   noResults: {
     title: 'No results',
     message: 'Check the spelling, or try fewer words.',
+  },
+  noneLeft: {
+    title: 'Nothing matches any more',
+    message: 'These records were changed or deleted. Go back to search again.',
   },
   resultCount_zero: 'No results',
   resultCount_one: '{{count}} result',

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildInspection, buildProperty, buildUnit } from '../../../dev/builders';
+import { chooseMenuAction } from '../../../test/recordActions';
 import { renderApp } from '../../../test/renderApp';
 import { enterText, pressButton } from '../../../test/userActions';
 
@@ -87,7 +88,60 @@ test('returns from an inspector to all results', async () => {
   await enterText('Search', 'alder');
   await pressButton('1 inspection');
 
-  await pressButton('Back to all results');
+  await pressButton('Back');
 
   expect(screen.getByText('EICR')).toBeOnTheScreen();
+});
+
+describe('with many results', () => {
+  async function searchTwelveInspections(searchText: string) {
+    await renderApp({
+      properties: [buildProperty()],
+      inspections: Array.from({ length: 12 }, (_, index) =>
+        buildInspection({ id: `gas-${index}`, inspectorName: 'Jo Alderton' }),
+      ),
+    });
+    await pressButton('Search properties, inspections, people');
+    await enterText('Search', searchText);
+  }
+
+  test.each([
+    { searchText: 'gas', groupCount: 1, expectedRowCount: 6 },
+    { searchText: 'alderton', groupCount: 2, expectedRowCount: 3 },
+  ])(
+    'shows $expectedRowCount inspections when $groupCount kinds match',
+    async ({ searchText, expectedRowCount }) => {
+      await searchTwelveInspections(searchText);
+
+      expect(screen.getAllByText('Gas safety')).toHaveLength(expectedRowCount);
+    },
+  );
+
+  test('"See all" lists every result of its kind', async () => {
+    await searchTwelveInspections('alder');
+
+    await pressButton('See all 12: Inspections');
+
+    expect(screen.getAllByText('Gas safety')).toHaveLength(12);
+  });
+
+  test('"See all" leaves out the other kinds', async () => {
+    await searchTwelveInspections('alder');
+
+    await pressButton('See all 12: Inspections');
+
+    expect(screen.queryByText('12 inspections')).not.toBeOnTheScreen();
+  });
+});
+
+test('says so when an inspector’s last inspection has been deleted', async () => {
+  await openSearch();
+  await enterText('Search', 'alder');
+  await pressButton('1 inspection');
+  await pressButton(/Gas safety/);
+
+  await chooseMenuAction('Delete');
+  await pressButton('Delete');
+
+  expect(screen.getByText('Nothing matches any more')).toBeOnTheScreen();
 });

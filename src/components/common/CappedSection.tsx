@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import { t } from '../../i18n/translate';
-import { RowCard } from '../common/Card';
-import { Section } from '../common/Section';
+
+import { RowCard } from './Card';
+import { Section } from './Section';
 
 interface CappedSectionProps<Item> {
   title: string;
@@ -26,10 +27,10 @@ export function CappedSection<Item>({
   if (items.length === 0) return null;
 
   const visibleItems = isExpanded ? items : items.slice(0, maxRowCount);
-  const label = t('dashboard.seeAll', { count: items.length });
+  const label = t('common.seeAll', { count: items.length });
   const seeAllAction = {
     label,
-    accessibilityLabel: t('dashboard.seeAllLabel', { label, section: title }),
+    accessibilityLabel: t('common.seeAllLabel', { label, section: title }),
     onPress: onSeeAll ?? (() => setIsExpanded(true)),
   };
   return (
