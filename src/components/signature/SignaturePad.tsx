@@ -2,6 +2,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import { addStroke, type Drawing, type Size, type Stroke } from '../../domain/signature';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { t } from '../../i18n/translate';
 import { radius, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
@@ -11,6 +12,8 @@ import { StrokeInput } from './StrokeInput';
 import { StrokesSvg } from './StrokesSvg';
 
 const PREFERRED_SIZE = { width: 330, height: 240 };
+// The window width, at the default text size, below which the pad leaves its siblings no room.
+const MIN_FULL_HEIGHT_WINDOW_WIDTH = 180;
 
 interface SignaturePadProps {
   drawing: Drawing | null;
@@ -20,6 +23,7 @@ interface SignaturePadProps {
 
 export function SignaturePad({ drawing, onChange }: SignaturePadProps): ReactElement {
   const styles = useStyles();
+  const isShort = useIsCompactLayout(MIN_FULL_HEIGHT_WINDOW_WIDTH);
   const [padSize, setPadSize] = useState<Size>(PREFERRED_SIZE);
   const endStroke = useCallback(
     (stroke: Stroke) => onChange((current) => addStroke(current, stroke, padSize)),
@@ -32,7 +36,7 @@ export function SignaturePad({ drawing, onChange }: SignaturePadProps): ReactEle
   }
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isShort && styles.shortFrame]}>
       <View
         accessible
         role="img"
@@ -69,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.field,
     overflow: 'hidden',
   },
+  shortFrame: { minHeight: 112 },
   pad: { flex: 1, justifyContent: 'flex-end' },
   baseline: {
     margin: spacing.md,
