@@ -9,20 +9,26 @@ import { Touchable } from '../components/common/Touchable';
 import { readableColumn } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
 
-import { type TabDefinition, TABS } from './tabs';
+import { getTab } from './tabs';
 
 // VoiceOver has no trait for a single tab.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
-  tab: TabDefinition;
-  params: Route<string>['params'];
+  route: Route<string>;
   isSelected: boolean;
 }
 
-function TabButton({ navigation, tab, params, isSelected }: TabButtonProps): ReactElement {
+function TabButton({ navigation, route, isSelected }: TabButtonProps): ReactElement {
   const styles = useStyles();
+  const tab = getTab(route.name);
   const color = isSelected ? 'primary' : 'textSecondary';
+
+  function selectTab(): void {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!isSelected && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+  }
+
   return (
     <Touchable
       role={TAB_ROLE}
@@ -31,9 +37,7 @@ function TabButton({ navigation, tab, params, isSelected }: TabButtonProps): Rea
       // The label keeps its size. With large text, iOS magnifies it on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.title}
-      onPress={() => {
-        if (!isSelected) navigation.navigate(tab.name, params);
-      }}
+      onPress={selectTab}
       style={styles.tab}
     >
       <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={24} color={color} />
@@ -44,20 +48,19 @@ function TabButton({ navigation, tab, params, isSelected }: TabButtonProps): Rea
   );
 }
 
-/** React Navigation's own bar renders several times as many components on each change of tab. */
+/** React Navigation's own bar renders more components on each change of tab. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { bottom, left, right } = insets;
   return (
     <View style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map((tab, tabIndex) => (
+        {state.routes.map((route, routeIndex) => (
           <TabButton
-            key={tab.name}
+            key={route.key}
             navigation={navigation}
-            tab={tab}
-            params={state.routes[tabIndex]?.params}
-            isSelected={tabIndex === state.index}
+            route={route}
+            isSelected={routeIndex === state.index}
           />
         ))}
       </View>

@@ -67,5 +67,5 @@ test('does not bring back a cleared filter after a visit to another tab', async 
 
   await openTab('Inspections');
 
-  expect(screen.queryByRole('button', { name: 'Status: Overdue' })).toBeNull();
+  expect(screen.getByRole('button', { name: 'Status: All statuses' })).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import { SettingsScreen } from '../screens/settings/SettingsScreen';
 
 import type { TabParams } from './routes';
 
-export interface TabDefinition {
+interface TabDefinition {
   name: keyof TabParams;
   component: ComponentType;
   title: string;
@@ -47,3 +47,9 @@ export const TABS: TabDefinition[] = [
     selectedIcon: 'cog',
   },
 ];
+
+export function getTab(routeName: string): TabDefinition {
+  const tab = TABS.find(({ name }) => name === routeName);
+  if (!tab) throw new Error(`Tab not found: routeName=${routeName}`);
+  return tab;
+}
