@@ -28,7 +28,7 @@ export interface SearchGroup {
   results: SearchResult[];
 }
 
-export interface SearchIndexEntry {
+interface SearchIndexEntry {
   result: SearchResult;
   normalizedText: string;
 }

@@ -14,7 +14,7 @@ import { Touchable } from './Touchable';
 // About two lines of the width that a badge leaves.
 const MAX_LENGTH_BESIDE_BADGE = 48;
 
-export interface RowContentProps {
+interface RowContentProps {
   title: string;
   /** One or more lines under the title. Empty lines are skipped. */
   subtitle?: string | null | readonly (string | null)[];

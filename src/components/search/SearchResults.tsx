@@ -4,6 +4,7 @@ import type { Portfolio } from '../../domain/portfolio';
 import { createSearchIndex, findSearchResults, groupSearchResults } from '../../domain/search';
 import { splitSearchWords } from '../../domain/searchText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
 import { t } from '../../i18n/translate';
 
 import { SearchEmptyState } from './SearchEmptyState';
@@ -19,11 +20,17 @@ export const SearchResults = memo(function SearchResults({
   portfolio,
   searchText,
 }: SearchResultsProps): ReactElement {
-  const index = useMemo(() => createSearchIndex(portfolio), [portfolio]);
-  const hasWords = splitSearchWords(searchText).length > 0;
+  // The prompt shows first, and the index follows while the keyboard slides in.
+  const hasIndex = useIsPastFirstFrame();
+  const index = useMemo(
+    () => (hasIndex ? createSearchIndex(portfolio) : []),
+    [hasIndex, portfolio],
+  );
+  const isSearching = hasIndex && splitSearchWords(searchText).length > 0;
   const results = findSearchResults(index, searchText);
-  useAnnouncement(hasWords ? t('search.resultCount', { count: results.length }) : undefined);
+  useAnnouncement(isSearching ? t('search.resultCount', { count: results.length }) : undefined);
 
-  if (results.length === 0) return <SearchEmptyState reason={hasWords ? 'noResults' : 'prompt'} />;
+  if (results.length === 0)
+    return <SearchEmptyState reason={isSearching ? 'noResults' : 'prompt'} />;
   return <TopResults groups={groupSearchResults(results)} searchText={searchText} />;
 });

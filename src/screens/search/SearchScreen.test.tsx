@@ -106,10 +106,10 @@ describe('with many results', () => {
   }
 
   test.each([
-    { searchText: 'gas', groupCount: 1, expectedRowCount: 6 },
-    { searchText: 'alderton', groupCount: 2, expectedRowCount: 3 },
+    { searchText: 'gas', matches: 'only inspections match', expectedRowCount: 6 },
+    { searchText: 'alderton', matches: 'an inspector matches too', expectedRowCount: 3 },
   ])(
-    'shows $expectedRowCount inspections when $groupCount kinds match',
+    'shows $expectedRowCount inspections when $matches',
     async ({ searchText, expectedRowCount }) => {
       await searchTwelveInspections(searchText);
 
@@ -130,6 +130,7 @@ describe('with many results', () => {
 
     await pressButton('See all 12: Inspections');
 
+    expect(screen.getAllByText('Gas safety')).not.toHaveLength(0);
     expect(screen.queryByText('12 inspections')).not.toBeOnTheScreen();
   });
 });
