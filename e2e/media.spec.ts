@@ -10,6 +10,8 @@ async function openPhotoViewer(page) {
   await openEditor(page);
   await pressButton(page, 'Photo 1 of 2');
   await expect(page.getByRole('heading', { name: '1 of 2' })).toBeVisible();
+  // The gallery mounts after the header.
+  await expect(page.getByTestId('child-0').locator('img')).toBeVisible();
 }
 
 function measureStrokes(page) {

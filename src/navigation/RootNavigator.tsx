@@ -35,39 +35,46 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootParams>();
 
+function renderPushedScreen({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenOpeningProvider>{children}</ScreenOpeningProvider>;
+}
+
 export function RootNavigator(): ReactElement {
   const hasCompletedOnboarding = useHasCompletedOnboarding();
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
-      screenLayout={({ children }) => <ScreenOpeningProvider>{children}</ScreenOpeningProvider>}
     >
       {hasCompletedOnboarding ? (
         <Stack.Screen name="Tabs" component={TabNavigator} />
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
-      <Stack.Screen name="Search" component={SearchScreen} />
-      <Stack.Screen name="SearchGroup" component={SearchGroupScreen} />
-      <Stack.Screen name="Inspector" component={InspectorScreen} />
-      <Stack.Screen name="Upcoming" component={UpcomingScreen} />
-      <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
-      <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
-      <Stack.Screen name="InspectionEdit" component={InspectionEditScreen} />
-      <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
-      <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-      <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
-      <Stack.Screen name="Templates" component={TemplatesScreen} />
-      <Stack.Screen name="TemplateEdit" component={TemplateEditScreen} />
-      <Stack.Screen name="Backup" component={BackupScreen} />
-      <Stack.Screen name="Restore" component={RestoreScreen} />
-      <Stack.Screen name="AuditPack" component={AuditPackScreen} />
-      <Stack.Screen name="About" component={AboutScreen} />
+
+      <Stack.Group screenLayout={renderPushedScreen}>
+        <Stack.Screen name="Search" component={SearchScreen} />
+        <Stack.Screen name="SearchGroup" component={SearchGroupScreen} />
+        <Stack.Screen name="Inspector" component={InspectorScreen} />
+        <Stack.Screen name="Upcoming" component={UpcomingScreen} />
+        <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
+        <Stack.Screen name="UnitDetail" component={UnitDetailScreen} />
+        <Stack.Screen name="InspectionEdit" component={InspectionEditScreen} />
+        <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+        <Stack.Screen name="Deliveries" component={DeliveriesScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen name="Templates" component={TemplatesScreen} />
+        <Stack.Screen name="TemplateEdit" component={TemplateEditScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="AuditPack" component={AuditPackScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Group>
 
       {/* Not native modals, which would cover the app's sheets and snackbar. */}
       <Stack.Group
+        screenLayout={renderPushedScreen}
         screenOptions={{
           animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
           animationDuration: 250,

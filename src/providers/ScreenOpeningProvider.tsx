@@ -1,11 +1,10 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-
-import { useIsPastFirstFrame } from '../hooks/useIsPastFirstFrame';
+import { type PropsWithChildren, type ReactElement, useDeferredValue } from 'react';
 
 import { IsScreenOpeningContext } from './screenOpeningContext';
 
-/** Wraps each route, because the slide-in cannot start until the route's first frame is mounted. */
+/** Keeps a pushed screen's first frame small, because its slide-in cannot start before that. */
 export function ScreenOpeningProvider({ children }: PropsWithChildren): ReactElement {
-  const isOpening = !useIsPastFirstFrame();
+  // Not a transition, which React would render together with a tab that mounts in the background.
+  const isOpening = useDeferredValue(false, true);
   return <IsScreenOpeningContext value={isOpening}>{children}</IsScreenOpeningContext>;
 }

@@ -61,7 +61,10 @@ function BodyAndFooter({ footer, children }: Omit<ScreenProps, 'header'>): React
   );
 }
 
-/** The frame of every screen. Its body is a `ScrollContent`, a `FormContent` or a list. */
+/**
+ * The frame of every screen. Its body is a `ScrollContent`, a `FormContent` or a list. A pushed
+ * screen's body and footer mount after its header, so the screen's mount effects cannot reach them.
+ */
 export function Screen({ header, footer, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const isOpening = useContext(IsScreenOpeningContext);
