@@ -30,7 +30,8 @@ export const SearchResults = memo(function SearchResults({
   const results = findSearchResults(index, searchText);
   useAnnouncement(isSearching ? t('search.resultCount', { count: results.length }) : undefined);
 
-  if (results.length === 0)
+  if (results.length === 0) {
     return <SearchEmptyState reason={isSearching ? 'noResults' : 'prompt'} />;
+  }
   return <TopResults groups={groupSearchResults(results)} searchText={searchText} />;
 });

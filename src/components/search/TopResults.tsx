@@ -22,7 +22,9 @@ interface TopResultsProps {
 export function TopResults({ groups, searchText }: TopResultsProps): ReactElement {
   const navigation = useNavigation();
   const scrollRef = useRef<ScrollView>(null);
-  useEffect(() => scrollRef.current?.scrollTo({ y: 0, animated: false }), [searchText]);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [searchText]);
   const maxRowCount = groups.length === 1 ? MAX_SINGLE_GROUP_ROW_COUNT : MAX_ROW_COUNT;
 
   return (
