@@ -31,6 +31,14 @@ export function getTargetName(
   return joinParts([target.property.name, target.unit?.label], separator);
 }
 
+/** "Rosa Okafor · Okafor Heating", or whichever of the two is known. */
+export function formatInspector({
+  inspectorName,
+  inspectorCompany,
+}: Pick<Inspection, 'inspectorName' | 'inspectorCompany'>): string {
+  return joinParts([inspectorName, inspectorCompany]);
+}
+
 export function getRegistrationLabel(type: InspectionType, region: Region): string {
   return type === 'gas' && region === 'UK'
     ? t('labels.field.gasSafeNumber')

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { SearchResult } from '../../domain/search';
 import { joinParts } from '../../i18n/format';
-import { formatAddress, getTargetName } from '../../i18n/names';
+import { formatAddress, formatInspector, getTargetName } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import { Row } from '../common/Row';
 import { InspectionRow } from '../inspections/InspectionRow';
@@ -39,7 +39,7 @@ export function SearchResultRow({ result }: { result: SearchResult }): ReactElem
       return (
         <Row
           icon="account-hard-hat"
-          title={joinParts([inspector.inspectorName, inspector.inspectorCompany])}
+          title={formatInspector(inspector)}
           subtitle={t('common.counts.inspection', { count: inspectionCount })}
           onPress={() => navigation.navigate('Inspector', inspector)}
         />

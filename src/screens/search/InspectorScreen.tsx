@@ -9,7 +9,7 @@ import { SearchEmptyState } from '../../components/search/SearchEmptyState';
 import type { Portfolio } from '../../domain/portfolio';
 import { filterByInspector, type InspectorNames } from '../../domain/search';
 import { usePortfolio } from '../../hooks/usePortfolio';
-import { joinParts } from '../../i18n/format';
+import { formatInspector } from '../../i18n/names';
 import { t } from '../../i18n/translate';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -33,7 +33,7 @@ function InspectorInspections({ portfolio, inspector }: InspectorInspectionsProp
 export function InspectorScreen({ route }: RootScreenProps<'Inspector'>): ReactElement {
   const inspector = route.params;
   const query = usePortfolio();
-  const title = joinParts([inspector.inspectorName, inspector.inspectorCompany]);
+  const title = formatInspector(inspector);
 
   return (
     <Screen header={<StackHeader title={title} subtitle={t('search.inspectorSubtitle')} />}>
