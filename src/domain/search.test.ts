@@ -1,10 +1,10 @@
 import { buildInspection, buildProperty, buildUnit } from '../../dev/builders';
 import { buildPortfolio } from '../../test/buildPortfolio';
 
-import { createSearchIndex, filterByInspector, findSearchResults } from './search';
+import { filterByInspector, findSearchResults, getSearchIndex } from './search';
 
 function searchRecords(records, query: string) {
-  return findSearchResults(createSearchIndex(buildPortfolio(records)), query);
+  return findSearchResults(getSearchIndex(buildPortfolio(records)), query);
 }
 
 function searchIds(records, query: string) {

@@ -109,13 +109,22 @@ function indexInspectors(inspections: readonly InspectionEntry[]): SearchIndexEn
 }
 
 /** Normalizes every searchable text once, so that a keystroke only compares strings. */
-export function createSearchIndex({ properties, inspections }: Portfolio): SearchIndexEntry[] {
+function createSearchIndex({ properties, inspections }: Portfolio): SearchIndexEntry[] {
   return [
     ...properties.map(indexProperty),
     ...properties.flatMap(indexUnits),
     ...indexInspections(inspections),
     ...indexInspectors(inspections),
   ];
+}
+
+const indexesByPortfolio = new WeakMap<Portfolio, SearchIndexEntry[]>();
+
+/** Builds a portfolio's index once, for all the screens that search it. */
+export function getSearchIndex(portfolio: Portfolio): readonly SearchIndexEntry[] {
+  const index = indexesByPortfolio.get(portfolio) ?? createSearchIndex(portfolio);
+  indexesByPortfolio.set(portfolio, index);
+  return index;
 }
 
 /**

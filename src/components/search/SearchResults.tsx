@@ -1,7 +1,7 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { Portfolio } from '../../domain/portfolio';
-import { createSearchIndex, findSearchResults, groupSearchResults } from '../../domain/search';
+import { findSearchResults, getSearchIndex, groupSearchResults } from '../../domain/search';
 import { splitSearchWords } from '../../domain/searchText';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsPastFirstFrame } from '../../hooks/useIsPastFirstFrame';
@@ -22,10 +22,7 @@ export const SearchResults = memo(function SearchResults({
 }: SearchResultsProps): ReactElement {
   // The prompt shows first, and the index follows while the keyboard slides in.
   const hasIndex = useIsPastFirstFrame();
-  const index = useMemo(
-    () => (hasIndex ? createSearchIndex(portfolio) : []),
-    [hasIndex, portfolio],
-  );
+  const index = hasIndex ? getSearchIndex(portfolio) : [];
   const isSearching = hasIndex && splitSearchWords(searchText).length > 0;
   const results = findSearchResults(index, searchText);
   useAnnouncement(isSearching ? t('search.resultCount', { count: results.length }) : undefined);

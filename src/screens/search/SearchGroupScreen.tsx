@@ -7,7 +7,7 @@ import { Screen } from '../../components/common/Screen';
 import { SearchEmptyState } from '../../components/search/SearchEmptyState';
 import { SearchResultRow } from '../../components/search/SearchResultRow';
 import type { Portfolio } from '../../domain/portfolio';
-import { createSearchIndex, findSearchResults } from '../../domain/search';
+import { findSearchResults, getSearchIndex } from '../../domain/search';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { t } from '../../i18n/translate';
 import type { RootParams, RootScreenProps } from '../../navigation/routes';
@@ -15,7 +15,7 @@ import type { RootParams, RootScreenProps } from '../../navigation/routes';
 type GroupResultsProps = RootParams['SearchGroup'] & { portfolio: Portfolio };
 
 function GroupResults({ portfolio, kind, searchText }: GroupResultsProps): ReactElement {
-  const allResults = findSearchResults(createSearchIndex(portfolio), searchText);
+  const allResults = findSearchResults(getSearchIndex(portfolio), searchText);
   const results = allResults.filter((result) => result.kind === kind);
   if (results.length === 0) return <SearchEmptyState reason="noneLeft" />;
   return <CardList items={results} renderRow={(result) => <SearchResultRow result={result} />} />;
